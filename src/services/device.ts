@@ -1,0 +1,58 @@
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  getNow(): Date;
+  /** The device's IANA time zone, such as `Europe/Berlin`. */
+  getTimeZone(): string;
+}
+
+export type AppStateStatus = 'active' | 'inactive' | 'background';
+
+export interface AppStateService {
+  subscribe(listener: (status: AppStateStatus) => void): Unsubscribe;
+}
+
+export interface BackButtonService {
+  /** The newest handler runs first; returning `true` consumes the press. */
+  subscribe(handler: () => boolean): Unsubscribe;
+}
+
+export interface NetworkStatusService {
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface DeviceLocale {
+  /** ISO 639-1 codes in the user's order of preference. */
+  languageCodes: string[];
+  /** ISO 3166-1 alpha-2 code. */
+  countryCode: string;
+  /** ISO 4217 codes in the user's order of preference. */
+  currencies: string[];
+  decimalSeparator: string;
+  groupingSeparator: string;
+}
+
+export interface DeviceInfoService {
+  getAppVersion(): string;
+  getLocale(): DeviceLocale;
+  /** The app's page in the platform's store. */
+  getStoreUrl(): string;
+  /** The store page on which subscriptions are changed or cancelled. */
+  getSubscriptionsUrl(): string;
+}
+
+export type HapticEffect = 'selection' | 'success' | 'warning';
+
+export interface HapticsService {
+  trigger(effect: HapticEffect): void;
+}
+
+export interface PrivacyScreenService {
+  /** While enabled, the system's app switcher shows none of the app's content. */
+  setEnabled(isEnabled: boolean): void;
+}
+
+export interface ScreenReaderService {
+  isEnabled(): Promise<boolean>;
+  subscribe(listener: (isEnabled: boolean) => void): Unsubscribe;
+}
