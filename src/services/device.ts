@@ -4,6 +4,11 @@ export interface Clock {
   getNow(): Date;
   /** The device's IANA time zone, such as `Europe/Berlin`. */
   getTimeZone(): string;
+  /**
+   * Monotonic milliseconds from an arbitrary origin, for measuring durations.
+   * Advances while the device sleeps, and ignores changes to its date and time.
+   */
+  getUptimeMs(): number;
 }
 
 export type AppStateStatus = 'active' | 'inactive' | 'background';
