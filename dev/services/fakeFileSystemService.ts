@@ -1,0 +1,42 @@
+import type {
+  FileSystemService,
+  PickedFile,
+  SharedFile,
+} from '../../src/services/fileSystem';
+
+export interface FakeFileSystemService extends FileSystemService {
+  /** Sets the result of the document picker; `null` is a cancellation. */
+  setPickedFile(file: File | null): void;
+  getCachedFiles(): SharedFile[];
+}
+
+export function toPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    byteCount: file.size,
+    // Like the phone's decoder, this one rejects invalid UTF-8 and keeps a byte-order mark.
+    readText: async () =>
+      new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(
+        await file.arrayBuffer(),
+      ),
+  };
+}
+
+export function createFakeFileSystemService(): FakeFileSystemService {
+  let pickedFile: File | null = null;
+  let cachedFiles: SharedFile[] = [];
+  return {
+    async shareFile(file) {
+      cachedFiles.push(file);
+      return 'shared';
+    },
+    pickFile: async () => pickedFile && toPickedFile(pickedFile),
+    async clearCachedFiles() {
+      cachedFiles = [];
+    },
+    setPickedFile(file) {
+      pickedFile = file;
+    },
+    getCachedFiles: () => cachedFiles,
+  };
+}
