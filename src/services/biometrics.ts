@@ -10,6 +10,8 @@ export interface BiometricsAvailability {
 export interface AuthenticationPrompt {
   message: string;
   cancelLabel: string;
+  /** The button with which iOS offers the passcode after a failed scan. */
+  passcodeLabel: string;
 }
 
 export type AuthenticationResult = 'success' | 'cancelled' | 'failed';
