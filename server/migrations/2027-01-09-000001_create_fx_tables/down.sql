@@ -1,0 +1,1 @@
+DROP TABLE fx_feed_cursor, fx_withheld_rates, fx_rates;

@@ -1,0 +1,3 @@
+pub mod app_version;
+pub mod cors;
+pub mod request_log;
