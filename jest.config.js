@@ -14,7 +14,7 @@ const transformedPackages = [
 ];
 
 const commonOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${transformedPackages.join('|')})`,

@@ -1,11 +1,23 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** Large or fast-changing directories with no app code, which Metro would otherwise crawl and watch. */
+const ignoredDirectories = ['bench', 'build', 'server', 'test-results'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function toDirectoryPattern(directory) {
+  const escapedPath = path
+    .join(__dirname, directory)
+    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return new RegExp(`^${escapedPath}($|[/\\\\])`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      ignoredDirectories.map(toDirectoryPattern),
+    ].flat(),
+  },
+});
