@@ -33,16 +33,13 @@ export function fromLocalDate(localDate: Date): CalendarDate {
   return `${year}-${month}-${padNumber(localDate.getDate(), 2)}`;
 }
 
-export function isCalendarDate(text: string): boolean {
-  return (
-    text >= MIN_DATE &&
-    text <= MAX_DATE &&
-    fromLocalDate(toLocalDate(text)) === text &&
-    text.length === MIN_DATE.length
-  );
-}
+export const calendarDateSchema = z.iso
+  .date()
+  .refine(date => date >= MIN_DATE && date <= MAX_DATE);
 
-export const calendarDateSchema = z.string().refine(isCalendarDate);
+export function isCalendarDate(text: string): boolean {
+  return calendarDateSchema.safeParse(text).success;
+}
 
 export function getToday(now: Date, timeZone: string): CalendarDate {
   return formatInTimeZone(now, timeZone, 'yyyy-MM-dd');

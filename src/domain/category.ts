@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { foldCase } from './text';
 
 export const CATEGORY_KINDS = [
@@ -193,4 +194,38 @@ export function validateCategoryName(
   return otherNames.map(foldCase).includes(foldCase(trimmedName))
     ? 'duplicate'
     : null;
+}
+
+export const categoryInputSchema = z
+  .object({
+    /** Absent for a new category. */
+    id: z.string().optional(),
+    kind: z.enum(CATEGORY_KINDS),
+    /** `null` lets a preset follow the app's language. */
+    name: z.string().trim().min(1).max(MAX_CATEGORY_NAME_LENGTH).nullable(),
+    icon: z.enum(CATEGORY_ICONS),
+    color: z.enum(CATEGORY_COLORS),
+  })
+  .refine(({ id = '', name }) => name !== null || isPresetCategoryId(id), {
+    path: ['name'],
+  });
+
+export type CategoryInput = z.input<typeof categoryInputSchema>;
+
+export interface CategoryWithUsage extends Category {
+  /** The number of transactions or snapshot lines in the category. */
+  usageCount: number;
+  /** True for a custom category that no transaction, line or series uses. */
+  canDelete: boolean;
+  /** The category's total in the latest snapshot; `null` when it has no line there. */
+  latestBalance: { totalMinor: number; excludedCount: number } | null;
+}
+
+/** Most used first; categories that are used equally keep their order. */
+export function sortByUsage(
+  categories: CategoryWithUsage[],
+): CategoryWithUsage[] {
+  return [...categories].sort(
+    (first, second) => second.usageCount - first.usageCount,
+  );
 }

@@ -14,7 +14,9 @@ export function isCurrencyCode(code: string): boolean {
   return currencies.has(code);
 }
 
-export const currencyCodeSchema = z.string().refine(isCurrencyCode);
+export const currencyCodeSchema = z
+  .string()
+  .refine(isCurrencyCode, { abort: true });
 
 function getCurrency(code: string): Currency {
   const currency = currencies.get(code);

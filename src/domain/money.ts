@@ -69,6 +69,17 @@ export function toDecimalText(amountMinor: number, currency: string): string {
   );
 }
 
+export function isWithinDigitLimit(
+  amountMinor: number,
+  currency: string,
+): boolean {
+  return (
+    amountMinor < 10 ** MAX_AMOUNT_DIGITS ||
+    toMajorUnits(amountMinor, currency).toFixed().replace('.', '').length <=
+      MAX_AMOUNT_DIGITS
+  );
+}
+
 /** As `convertAmount`, but `null` when the result is beyond a safe integer. */
 export function tryConvertAmount(
   amountMinor: number,

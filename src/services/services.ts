@@ -1,3 +1,4 @@
+import type { ApiClient } from './api/apiClient';
 import type { BillingService } from './billing';
 import type { BiometricsService } from './biometrics';
 import type { DatabaseService } from './database';
@@ -18,6 +19,7 @@ import type { KeyValueStorage } from './storage';
 
 /** Everything outside the JavaScript runtime. Each entry point builds one and passes it to `App`. */
 export interface Services {
+  api: ApiClient;
   appState: AppStateService;
   backButton: BackButtonService;
   billing: BillingService;

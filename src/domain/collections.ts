@@ -1,0 +1,31 @@
+/** Groups keep the order in which their keys first occur. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+export function splitIntoBatches<Item>(
+  items: readonly Item[],
+  batchSize: number,
+): Item[][] {
+  return Array.from(
+    { length: Math.ceil(items.length / batchSize) },
+    (_, index) => items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
+export function removeDuplicates<Item>(items: readonly Item[]): Item[] {
+  return [...new Set(items)];
+}

@@ -1,0 +1,182 @@
+import { addDays, getEarlierDate, type CalendarDate } from './calendarDate';
+import {
+  getOccurrenceDate,
+  listOccurrenceDates,
+  type SeriesRecurrence,
+} from './recurrence';
+import {
+  getTemplate,
+  type TransactionFields,
+  type TransactionRecord,
+  type TransactionTemplate,
+} from './transaction';
+
+export interface Series extends TransactionTemplate {
+  /** The id of its first transaction, which may since have been deleted. */
+  id: string;
+  recurrence: SeriesRecurrence;
+  anchorDate: CalendarDate;
+  endDate: CalendarDate | null;
+  /** No occurrence on or before this date is generated again, whatever became of it. */
+  lastGeneratedDate: CalendarDate;
+}
+
+export interface TransactionRecords {
+  series: Series[];
+  transactions: TransactionRecord[];
+}
+
+/** One transaction and, when it recurs, the series that it starts. */
+export function buildTransactionRecords(
+  id: string,
+  createdAt: string,
+  fields: TransactionFields,
+): TransactionRecords {
+  const { date, recurrence, recurrenceEnd } = fields;
+  const template = getTemplate(fields);
+  if (recurrence === 'none') {
+    return {
+      series: [],
+      transactions: [
+        {
+          id,
+          createdAt,
+          date,
+          seriesId: null,
+          occurrenceDate: null,
+          ...template,
+        },
+      ],
+    };
+  }
+  return {
+    series: [
+      {
+        id,
+        recurrence,
+        anchorDate: date,
+        endDate: recurrenceEnd,
+        lastGeneratedDate: date,
+        ...template,
+      },
+    ],
+    transactions: [
+      { id, createdAt, date, seriesId: id, occurrenceDate: date, ...template },
+    ],
+  };
+}
+
+export function listDueDates(
+  series: Series,
+  today: CalendarDate,
+): CalendarDate[] {
+  const endDate = getEarlierDate(series.endDate ?? today, today);
+  return listOccurrenceDates(
+    series.anchorDate,
+    series.recurrence,
+    endDate,
+  ).filter(date => date > series.lastGeneratedDate);
+}
+
+export function getScheduledDate(occurrence: TransactionRecord): CalendarDate {
+  return occurrence.occurrenceDate ?? occurrence.date;
+}
+
+function removeOccurrencesAfter(
+  endDate: CalendarDate | null,
+  occurrences: TransactionRecord[],
+): TransactionRecord[] {
+  return occurrences.filter(({ date }) => endDate === null || date <= endDate);
+}
+
+/**
+ * Moves `occurrences` to a new series anchored on `anchorDate`. Each keeps its index in the schedule,
+ * so a deleted one stays deleted, and one that the user moved keeps its date.
+ */
+function shiftSchedule(
+  series: Series,
+  occurrences: TransactionRecord[],
+  anchorDate: CalendarDate,
+): TransactionRecords {
+  const [parent] = occurrences;
+  const previousDates = listOccurrenceDates(
+    series.anchorDate,
+    series.recurrence,
+    series.lastGeneratedDate,
+  ).filter(date => date >= getScheduledDate(parent));
+
+  function shiftDate(date: CalendarDate): CalendarDate {
+    return getOccurrenceDate(
+      anchorDate,
+      series.recurrence,
+      previousDates.indexOf(date),
+    );
+  }
+
+  const transactions = occurrences.map(occurrence => {
+    const occurrenceDate = shiftDate(getScheduledDate(occurrence));
+    const keepsDate =
+      occurrence !== parent && occurrence.date !== occurrence.occurrenceDate;
+    return {
+      ...occurrence,
+      seriesId: parent.id,
+      occurrenceDate,
+      date: keepsDate ? occurrence.date : occurrenceDate,
+    };
+  });
+  return {
+    series: [
+      {
+        ...series,
+        id: parent.id,
+        anchorDate,
+        lastGeneratedDate: shiftDate(series.lastGeneratedDate),
+      },
+    ],
+    transactions: removeOccurrencesAfter(series.endDate, transactions),
+  };
+}
+
+/**
+ * The records that replace `series` and `occurrences` (the edited one, then the later ones) after an edit of
+ * "this and future". A new date or recurrence ends the series before the edited occurrence and starts another.
+ */
+export function editFutureOccurrences(
+  series: Series,
+  occurrences: TransactionRecord[],
+  fields: TransactionFields,
+): TransactionRecords {
+  const [edited] = occurrences;
+  const template = getTemplate(fields);
+  const updatedSeries = {
+    ...series,
+    ...template,
+    endDate: fields.recurrenceEnd,
+  };
+  const updatedOccurrences = occurrences.map(occurrence => ({
+    ...occurrence,
+    ...template,
+  }));
+  const hasSameRecurrence = fields.recurrence === series.recurrence;
+  if (hasSameRecurrence && fields.date === edited.date) {
+    return {
+      series: [updatedSeries],
+      transactions: removeOccurrencesAfter(
+        fields.recurrenceEnd,
+        updatedOccurrences,
+      ),
+    };
+  }
+
+  const records = hasSameRecurrence
+    ? shiftSchedule(updatedSeries, updatedOccurrences, fields.date)
+    : buildTransactionRecords(edited.id, edited.createdAt, fields);
+  const isSeriesReplaced = records.series.some(({ id }) => id === series.id);
+  const endedSeries = {
+    ...series,
+    endDate: addDays(getScheduledDate(edited), -1),
+  };
+  return isSeriesReplaced
+    ? records
+    : { ...records, series: [endedSeries, ...records.series] };
+}
