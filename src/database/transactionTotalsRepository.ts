@@ -40,6 +40,10 @@ export async function selectDayTotals(
   filter: TransactionFilter,
   dates: CalendarDate[],
 ): Promise<DayTotal[]> {
+  // SQLite would scan the whole table for an empty IN list.
+  if (dates.length === 0) {
+    return [];
+  }
   const { condition, parameters } = buildFilterCondition(filter);
   const totals = await connection.execute<DayTotal>(
     `SELECT date, ${NET_TOTAL} AS netMinor, ${EXCLUDED_COUNT} AS excludedCount
