@@ -1,6 +1,8 @@
+import { createApiClient } from '../api/apiClient';
 import type { Services } from '../services';
 import { createUnavailableBillingService } from './billing';
 import { createBiometricsService } from './biometrics';
+import { getApiBaseUrl } from './buildConfig';
 import { createDatabaseService } from './database';
 import { createDatePickerService } from './datePicker';
 import {
@@ -18,9 +20,15 @@ import { createPermissionsService } from './permissions';
 import { createRecorderService } from './recorder';
 import { createSecureStorage, createSettingsStorage } from './storage';
 
-export function createNativeServices(): Services {
+export function createNativeServices(
+  apiBaseUrl: string = getApiBaseUrl(),
+): Services {
   const deviceInfo = createDeviceInfoService();
   return {
+    api: createApiClient({
+      baseUrl: apiBaseUrl,
+      appVersion: deviceInfo.getAppVersion(),
+    }),
     appState: createAppStateService(),
     backButton: createBackButtonService(),
     billing: createUnavailableBillingService(),
