@@ -195,3 +195,6 @@ impl FromStr for BaseUrl {
         Ok(Self(url))
     }
 }
+
+#[cfg(test)]
+mod tests;

@@ -1,6 +1,8 @@
 //! Validation of the items that the model returns. Not every provider enforces the schema.
 
-use chrono::NaiveDate;
+use std::ops::RangeInclusive;
+
+use chrono::{Datelike, NaiveDate};
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use serde_json::Value;
@@ -12,6 +14,8 @@ use crate::currency::Currency;
 use crate::request::deserialize_date;
 
 const MAX_AMOUNT_DIGITS: u32 = 12;
+/// The years that the app can store.
+const SUPPORTED_YEARS: RangeInclusive<i32> = 1900..=2999;
 
 #[derive(Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "lowercase")]
@@ -78,9 +82,7 @@ pub fn validate_item(item: &Value, request: &ParseRequest) -> Result<ParsedItem,
         .and_then(|text| normalize_amount(&text, currency))
         .ok_or_else(|| reject_field(ItemField::Amount))?;
     let date = match read_field(item, "date") {
-        Some(text) => {
-            deserialize_date(Value::String(text)).map_err(|_| reject_field(ItemField::Date))?
-        }
+        Some(text) => parse_item_date(text).ok_or_else(|| reject_field(ItemField::Date))?,
         None => request.today,
     };
     let recurrence = match read_field(item, "recurrence") {
@@ -113,6 +115,11 @@ fn read_field(item: &Value, name: &str) -> Option<String> {
         Value::String(text) => Some(text.trim().to_owned()),
         value => Some(value.to_string()),
     }
+}
+
+fn parse_item_date(text: String) -> Option<NaiveDate> {
+    let date = deserialize_date(Value::String(text)).ok()?;
+    SUPPORTED_YEARS.contains(&date.year()).then_some(date)
 }
 
 /// Returns `text` with the decimals of `currency`, or `None` when that would change its value.
@@ -151,3 +158,6 @@ fn resolve_category_id(
         (None, TransactionType::Expense) => "expense-other".to_owned(),
     }
 }
+
+#[cfg(test)]
+mod tests;

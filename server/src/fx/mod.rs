@@ -21,3 +21,12 @@ pub struct Observation {
     pub date: NaiveDate,
     pub rate: Decimal,
 }
+
+#[cfg(test)]
+fn create_observation(code: &str, date: &str, rate: &str) -> Observation {
+    Observation {
+        currency: code.parse().unwrap(),
+        date: date.parse().unwrap(),
+        rate: rate.parse().unwrap(),
+    }
+}

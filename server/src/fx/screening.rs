@@ -109,3 +109,54 @@ fn compute_factor(first: Decimal, second: Decimal) -> Decimal {
         .checked_div(first.min(second))
         .unwrap_or(Decimal::MAX)
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::fx::create_observation;
+
+    /// Screens daily `rates` that follow a stored rate of 100, and returns the accepted ones.
+    fn list_accepted_rates(rates: &[&str]) -> Vec<String> {
+        let stored = RateTable::from_iter([create_observation("ARS", "2025-03-01", "100")]);
+        let candidates: Vec<_> = (2..)
+            .zip(rates)
+            .map(|(day, rate)| create_observation("ARS", &format!("2025-03-{day:02}"), rate))
+            .collect();
+        let result = screen_observations(&stored, candidates.iter());
+        result
+            .accepted
+            .iter()
+            .map(|entry| entry.rate.to_string())
+            .collect()
+    }
+
+    #[test]
+    fn accepts_a_move_of_exactly_tenfold() {
+        assert_eq!(list_accepted_rates(&["1000"]), ["1000"]);
+    }
+
+    #[test]
+    fn withholds_rates_that_are_not_positive() {
+        assert_eq!(list_accepted_rates(&["0", "-100", "101"]), ["101"]);
+    }
+
+    #[test]
+    fn withholds_a_jump_with_no_next_observation() {
+        assert_eq!(list_accepted_rates(&["101", "9"]), ["101"]);
+    }
+
+    #[test]
+    fn withholds_a_spike_even_within_tenfold_of_the_next_observation() {
+        assert_eq!(list_accepted_rates(&["1100", "120"]), ["120"]);
+    }
+
+    #[test]
+    fn accepts_a_jump_that_the_next_observation_confirms() {
+        assert_eq!(list_accepted_rates(&["3000", "3100"]), ["3000", "3100"]);
+    }
+
+    #[test]
+    fn does_not_confirm_a_spike_with_a_later_spike() {
+        assert_eq!(list_accepted_rates(&["3000", "101", "3000"]), ["101"]);
+    }
+}

@@ -121,3 +121,6 @@ impl FromIterator<Observation> for RateTable {
         table
     }
 }
+
+#[cfg(test)]
+mod tests;
