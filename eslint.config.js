@@ -23,6 +23,8 @@ const layerRules = layers.map((directories, index) => ({
         patterns: [
           {
             regex: `^(\\.\\./)+(${['dev', 'navigation', ...layers.slice(0, index).flat()].join('|')})/`,
+            // Screens name their route's parameter types.
+            allowTypeImports: directories.includes('screens'),
             message: 'Import from lower layers only; see docs/architecture.md.',
           },
         ],

@@ -1,0 +1,93 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../styles/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Omit<
+  TouchableProps,
+  'children' | 'style'
+> {
+  title: string | ReactElement;
+  subtitle?: string;
+  /** Shown after the subtitle. */
+  tags?: ReactNode;
+  leading?: ReactNode;
+  /** Stacked and aligned to the right. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  tags,
+  leading,
+  trailing,
+  hasChevron,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        {typeof title === 'string' ? (
+          <AppText weight="medium" numberOfLines={2}>
+            {title}
+          </AppText>
+        ) : (
+          title
+        )}
+        <View style={styles.details}>
+          {subtitle ? (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+          {tags}
+        </View>
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        </View>
+      )}
+    </>
+  );
+  return touchableProps.onPress ? (
+    <Touchable {...touchableProps} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.listRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
+  subtitle: { flexShrink: 1 },
+  trailing: { maxWidth: '45%', alignItems: 'flex-end' },
+  chevron: { marginLeft: -6, marginRight: -2 },
+});

@@ -1,0 +1,162 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { durationsMs, radii, spacing } from '../../styles/tokens';
+import { createThemedStyles } from '../../styles/useTheme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Backdrop } from './Backdrop';
+import { useOverlayState } from './OverlayHost';
+import { useDialogs } from './useDialogs';
+
+export interface SheetProps {
+  title: string;
+  /** Replaces the visible title, which screen readers still announce. */
+  header?: ReactNode;
+  /** A dirty sheet asks before it is dismissed. */
+  isDirty?: boolean;
+  /** By default the sheet fits its `SheetBody`. A full-height sheet can hold a list instead. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+/** Lets `SheetBody` report the height that it needs. */
+export const SheetContext = createContext<
+  ((bodyHeight: number) => void) | null
+>(null);
+
+const ANIMATION = {
+  duration: durationsMs.medium,
+  easing: Easing.out(Easing.cubic),
+};
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+export function Sheet({
+  title,
+  header,
+  isDirty = false,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { confirmDiscard } = useDialogs();
+  const { isTop, isClosing, close } = useOverlayState();
+  const sheetRef = useRef<BottomSheet>(null);
+
+  const topInset = useSafeAreaInsets().top + spacing.xs;
+  const maxHeight = useSafeAreaFrame().height - topInset;
+  const headerSize = useLayoutSize();
+  const [bodyHeight, setBodyHeight] = useState(1);
+  const height = isFullHeight
+    ? maxHeight
+    : Math.min(maxHeight, Math.ceil(headerSize.height + bodyHeight));
+  const snapPoints = useMemo(() => [height], [height]);
+
+  async function dismissSheet(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) {
+      close();
+    }
+  }
+
+  useBackButton(dismissSheet, isTop);
+  useEffect(() => {
+    if (isClosing) {
+      sheetRef.current?.forceClose();
+    }
+  }, [isClosing]);
+
+  return (
+    <>
+      <Backdrop onPress={dismissSheet} />
+      <BottomSheet
+        ref={sheetRef}
+        snapPoints={snapPoints}
+        topInset={topInset}
+        enableDynamicSizing={false}
+        enablePanDownToClose={!isDirty}
+        enableBlurKeyboardOnGesture
+        keyboardBlurBehavior="restore"
+        animationConfigs={ANIMATION}
+        backgroundComponent={SheetBackground}
+        handleComponent={null}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        onClose={isClosing ? undefined : close}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={dismissSheet}
+          style={styles.content}
+        >
+          <View onLayout={headerSize.onLayout} style={styles.header}>
+            <View style={styles.handle} />
+            <View style={styles.titleRow}>
+              <View style={styles.title}>
+                {header ?? (
+                  <AppText role="heading" variant="section">
+                    {title}
+                  </AppText>
+                )}
+              </View>
+              <IconButton
+                icon={X}
+                label={t('common.close')}
+                onPress={dismissSheet}
+              />
+            </View>
+          </View>
+          <SheetContext value={setBodyHeight}>{children}</SheetContext>
+        </View>
+      </BottomSheet>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { flex: 1 },
+  header: {
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.borderStrong,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,62 @@
+import {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
+import { spacing } from '../../styles/tokens';
+import { Footer } from '../Footer';
+import { SheetContext } from './Sheet';
+
+export interface SheetBodyProps {
+  /** Pinned below the content, and above the keyboard. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollViewRef?: Ref<BottomSheetScrollViewMethods>;
+  children: ReactNode;
+}
+
+/** The scrolling content of a `Sheet`, which takes its height from it. */
+export function SheetBody({
+  footer,
+  contentStyle,
+  scrollViewRef,
+  children,
+}: SheetBodyProps): ReactElement {
+  const setBodyHeight = useRequiredContext(SheetContext, 'Sheet');
+  const contentSize = useLayoutSize();
+  const footerSize = useLayoutSize();
+
+  useEffect(() => {
+    if (contentSize.height > 0) {
+      setBodyHeight(contentSize.height + footerSize.height);
+    }
+  }, [contentSize.height, footerSize.height, setBodyHeight]);
+
+  return (
+    <>
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View
+          onLayout={contentSize.onLayout}
+          style={[styles.content, contentStyle]}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      <Footer onLayout={footerSize.onLayout}>{footer}</Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    paddingVertical: spacing.xxs,
+    paddingHorizontal: spacing.gutter,
+  },
+});

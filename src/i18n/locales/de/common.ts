@@ -1,0 +1,103 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'Dotworth',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  clearSearch: 'Suche leeren',
+  close: 'Schließen',
+  continue: 'Weiter',
+  delete: 'Löschen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  loading: 'Wird geladen',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  undo: 'Rückgängig',
+  assets: 'Vermögen',
+  liabilities: 'Schulden',
+  netWorth: 'Nettovermögen',
+  income: 'Einnahmen',
+  expenses: 'Ausgaben',
+  net: 'Saldo',
+  category: 'Kategorie',
+  currency: 'Währung',
+  date: 'Datum',
+  language: 'Sprache',
+  note: 'Notiz',
+  noChange: 'Unverändert',
+  hiddenAmount: 'Betrag ausgeblendet',
+  ratePending: 'Kurs ausstehend',
+  addTransaction: 'Buchung hinzufügen',
+  tabs: {
+    Home: 'Start',
+    Snapshots: 'Stände',
+    Transactions: 'Buchungen',
+    Analytics: 'Analyse',
+    newEntry: 'Neue Buchung',
+  },
+  dates: {
+    today: 'Heute',
+    yesterday: 'Gestern',
+    tomorrow: 'Morgen',
+    quarter: 'Q{{number}}',
+    half: 'H{{number}}',
+  },
+  periodTypes: {
+    day: 'Tag',
+    week: 'Woche',
+    month: 'Monat',
+    quarter: 'Quartal',
+    half: 'Halbjahr',
+    year: 'Jahr',
+  },
+  currencyPicker: {
+    search: 'Name oder Code suchen',
+    inUse: 'Verwendet',
+    all: 'Alle Währungen',
+    noMatchTitle: 'Keine Währung gefunden',
+    noMatchMessage: 'Versuch es mit dem dreistelligen Code, etwa USD.',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben wurden noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  loadFailure: {
+    title: 'Laden fehlgeschlagen',
+    message:
+      'Deine Daten konnten gerade nicht gelesen werden. Es wurde nichts geändert.',
+  },
+  amountErrors: {
+    empty: 'Gib einen Betrag ein.',
+    invalid: 'Gib eine Zahl ein, etwa {{example}}.',
+    negative: 'Gib den Betrag ohne Minuszeichen ein.',
+    zero: 'Gib einen Betrag über null ein.',
+    noDecimals:
+      '{{currency}} hat keine Nachkommastellen. Gib eine ganze Zahl ein.',
+    tooManyDecimals:
+      '{{currency}} hat {{decimalCount}} Nachkommastellen. Tippe Tausender ohne Trennzeichen.',
+    tooManyDigits: 'Verwende höchstens {{digitCount}} Ziffern.',
+  },
+  errors: {
+    categoryInUse:
+      'Diese Kategorie wird verwendet und kann nur archiviert werden.',
+    categoryIsPreset: 'Eine Standardkategorie kann nur archiviert werden.',
+    duplicateCategoryName: 'Eine andere Kategorie heißt schon so.',
+    duplicateSnapshotDate: 'Für diesen Tag gibt es schon einen Stand.',
+    futureSnapshotDate: 'Ein Stand kann nicht in der Zukunft liegen.',
+    invalidInput: 'Eine Angabe ist ungültig. Prüfe sie und versuch es erneut.',
+    notFound: 'Diesen Eintrag gibt es nicht mehr.',
+    totalOutOfRange:
+      'Die Summe dieser Beträge ist zu groß, um sie exakt zu berechnen.',
+    writesBlocked: 'Aktualisiere Dotworth, um Änderungen zu speichern.',
+    network: 'Keine Verbindung. Prüfe dein Netz und versuch es erneut.',
+    timeout: 'Das hat zu lange gedauert. Versuch es erneut.',
+    server:
+      'Der Dotworth-Server hat ein Problem. Versuch es gleich noch einmal.',
+    unsupportedClient: 'Aktualisiere Dotworth, um fortzufahren.',
+    unexpected:
+      'Das hat nicht geklappt, es wurde nichts geändert. Prüfe den freien Speicher und versuch es erneut.',
+  },
+};

@@ -1,0 +1,3 @@
+import type { rates as english } from '../en/rates';
+
+export const rates: typeof english = {};

@@ -1,0 +1,28 @@
+export const onboarding = {
+  step: 'Step {{stepNumber}} of {{stepCount}}',
+  privacyNote: 'No account. Stored on your phone.',
+  welcome: {
+    title: 'Know what you’re worth, every day',
+    message: 'Net worth and spending, together in one place.',
+    start: 'Get started',
+    snapshots: {
+      title: 'Take a snapshot',
+      message: 'What you own and owe, on one day',
+    },
+    estimates: {
+      title: 'See the days between',
+      message: 'Income and spending join the dots',
+    },
+    currencies: {
+      title: 'Use any currency',
+      message: 'Over 150, converted at each day’s rate',
+    },
+  },
+  formats: {
+    title: 'Currency and formats',
+    message: 'We started from your phone’s settings.',
+    example: 'Example: net worth on {{date}}',
+    numbers: 'Numbers',
+    dates: 'Dates',
+  },
+};

@@ -1,0 +1,3 @@
+import type { csvImport as english } from '../en/csvImport';
+
+export const csvImport: typeof english = {};

@@ -1,0 +1,56 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { OverlayHost } from '../components/overlays/OverlayHost';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { useAppSelector } from '../store/hooks';
+import { selectSettings } from '../store/settingsSlice';
+import { useTheme } from '../styles/useTheme';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function ScreenOverlayHost({ children }: PropsWithChildren): ReactElement {
+  return <OverlayHost isFocused={useIsFocused()}>{children}</OverlayHost>;
+}
+
+function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
+  return <ScreenOverlayHost>{children}</ScreenOverlayHost>;
+}
+
+/** No screen uses a modal `presentation`: iOS would show it above the lock. */
+export function AppNavigator(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const isOnboarded = useAppSelector(
+    state => selectSettings(state).isOnboarded,
+  );
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,22 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} centerButton={null} />;
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={DashboardScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import House from 'lucide-react-native/icons/house';
+import Layers from 'lucide-react-native/icons/layers';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { PrivacyNote } from '../../components/PrivacyNote';
+
+export function EmptyDashboard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Card>
+        <EmptyState
+          icon={Layers}
+          ringIcons={[House, TrendingUp, PiggyBank, CreditCard]}
+          title={t('dashboard.empty.title')}
+          message={t('dashboard.empty.message')}
+        >
+          <Button
+            label={t('dashboard.empty.addSnapshot')}
+            onPress={() => navigation.navigate('SnapshotEditor')}
+          />
+        </EmptyState>
+      </Card>
+      <PrivacyNote />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { useFailureSnackbar } from '../../components/overlays/useFailureSnackbar';
+import type { Settings } from '../../domain/settings';
+import { useAppDispatch } from '../../store/hooks';
+import { updateSettings } from '../../store/settingsSlice';
+
+/** Returns a function that saves `changes`, shows a failure, and resolves with whether it succeeded. */
+export function useUpdateSettings(): (
+  changes: Partial<Settings>,
+) => Promise<boolean> {
+  const dispatch = useAppDispatch();
+  const reportFailure = useFailureSnackbar();
+  return changes => reportFailure(dispatch(updateSettings(changes)));
+}
