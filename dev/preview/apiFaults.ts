@@ -1,0 +1,49 @@
+import axios, {
+  AxiosError,
+  type AxiosAdapter,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+import type { Switches } from './switches';
+import { waitFor } from './waitFor';
+
+const DELAY_MS = 3000;
+
+function createResponseError(
+  config: InternalAxiosRequestConfig,
+  status: number,
+  code: string,
+): AxiosError {
+  const data = { code, message: `Simulated HTTP ${status}` };
+  return new AxiosError(
+    data.message,
+    AxiosError.ERR_BAD_RESPONSE,
+    config,
+    null,
+    { status, statusText: '', headers: {}, data, config },
+  );
+}
+
+/** Sends requests to the real server, unless a switch makes them fail. */
+export function createFaultAdapter(switches: Switches): AxiosAdapter {
+  const sendRequest = axios.getAdapter('xhr');
+  return async config => {
+    if (switches.network === 'offline') {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+    switch (switches.api) {
+      case '426':
+        throw createResponseError(config, 426, 'unsupported_client');
+      case '500':
+        throw createResponseError(config, 500, 'internal_error');
+      case 'timeout':
+        throw new AxiosError(
+          'Simulated timeout',
+          AxiosError.ECONNABORTED,
+          config,
+        );
+      case 'delay':
+        await waitFor(DELAY_MS);
+    }
+    return sendRequest(config);
+  };
+}

@@ -1,0 +1,77 @@
+:root {
+  color-scheme: light dark;
+  font:
+    14px Commissioner-Medium,
+    sans-serif;
+}
+body {
+  margin: 0;
+  color: light-dark(#252233, #f4f3f8);
+  background: light-dark(#dfe2e8, #08070d);
+}
+#root {
+  display: flex;
+  height: 100dvh;
+  align-items: center;
+  justify-content: center;
+  gap: 32px;
+}
+
+.phone {
+  position: relative;
+  display: flex;
+  width: 100%;
+  height: 100%;
+  overflow: clip;
+}
+.phone * {
+  scrollbar-width: none;
+}
+.phone :is(input, textarea) {
+  outline: none;
+}
+.panel {
+  display: none;
+}
+
+@media (min-width: 760px) {
+  .phone {
+    width: 390px;
+    height: min(844px, 100dvh - 24px);
+    border-radius: 44px;
+    box-shadow: 0 0 0 6px #252233;
+  }
+  .panel {
+    display: grid;
+    width: 270px;
+    gap: 10px;
+    padding: 20px;
+    border-radius: 16px;
+    background: light-dark(#fff, #201d2d);
+  }
+  .panel h1 {
+    margin: 0;
+    font: 18px Commissioner-Bold;
+  }
+  .panel label {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+  }
+  .panel :is(select, button) {
+    padding: 7px 8px;
+    border: 0;
+    border-radius: 8px;
+    font: inherit;
+    color: inherit;
+    background: light-dark(#eef1f2, #2c2940);
+  }
+  .panel select {
+    width: 150px;
+  }
+}
+
+/* Widths are rounded, so a fraction of a pixel must not turn the last digit into an ellipsis. */
+.phone [data-testid='shrink-to-fit'] {
+  text-overflow: clip;
+}

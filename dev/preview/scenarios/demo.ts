@@ -1,0 +1,1 @@
+export { seedDemoLedger as seedScenario } from '../../demo/demoLedger';

@@ -1,0 +1,2 @@
+/** A user who has finished onboarding and recorded nothing. */
+export async function seedScenario(): Promise<void> {}
