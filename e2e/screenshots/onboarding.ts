@@ -1,0 +1,18 @@
+import { test } from '../support/screenshotTest';
+
+test('onboarding', async ({ app, t, captureScreen }) => {
+  await app.launch();
+  await captureScreen('onboarding-welcome');
+  await app.pressButton(t('onboarding.welcome.start'));
+  await captureScreen('onboarding-formats');
+  await app.pressButton(new RegExp(t('common.language')));
+  await captureScreen('picker-language');
+  await app.pressBack();
+  await app.pressButton(new RegExp(t('common.currency')));
+  await captureScreen('picker-currency');
+  await app.getField(t('common.currencyPicker.search')).fill('doubloon');
+  await captureScreen('picker-currency-no-match');
+  await app.pickCurrency('JPY');
+  await app.pressButton(t('common.continue'));
+  await captureScreen('dashboard-empty');
+});
