@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { AnalyticsScreen } from '../screens/analytics/AnalyticsScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -17,6 +18,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={DashboardScreen} />
+      <Tab.Screen name="Analytics" component={AnalyticsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,12 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { DateRange } from '../domain/calendarDate';
 import type { CategoryKind } from '../domain/category';
+import type { Period } from '../domain/period';
 
 export type TabParamList = {
   Home: undefined;
   Snapshots: undefined;
   Transactions: { categoryIds?: string[]; dateRange?: DateRange } | undefined;
-  Analytics: { segment: 'charts' | 'insights' } | undefined;
+  Analytics: { segment: 'charts' | 'insights'; period?: Period } | undefined;
 };
 
 export type RootStackParamList = {
