@@ -48,6 +48,11 @@ export async function createDatabase(
 
   await connection.execute('PRAGMA foreign_keys = ON');
   await connection.execute(`PRAGMA query_only = ${isReadOnly ? 'ON' : 'OFF'}`);
+  if (!isReadOnly) {
+    // With a write-ahead log a commit syncs one file, and with FULL it survives a power loss.
+    await connection.execute('PRAGMA journal_mode = WAL');
+    await connection.execute('PRAGMA synchronous = FULL');
+  }
   return {
     read: task => enqueueTask(() => task(connection)),
     write: task => enqueueTask(() => runTransaction(task)),
