@@ -92,6 +92,19 @@ function readPastedText(
   return `${isNegative ? '-' : ''}${integerDigits || '0'}${fraction && `.${fraction}`}`;
 }
 
+/** Whether a digit was appended before the field showed its regrouped text: `1,23456` after `12,345`. */
+function hasStaleGrouping(
+  previousText: string,
+  nextText: string,
+  numberFormat: NumberFormat,
+): boolean {
+  return (
+    /\d{4}$/.test(nextText) &&
+    toPlainText(nextText, numberFormat).slice(0, -1) ===
+      toPlainText(previousText, numberFormat)
+  );
+}
+
 /**
  * The text that a controlled amount field shows after an edit turned `previousText` into `nextText`.
  * A typed comma or point is the decimal separator; pasted text may carry grouping and a symbol.
@@ -132,8 +145,16 @@ export function applyAmountEdit(
   ) {
     return replaceWholeText() ?? nextText;
   }
-  if (insertedText === ',' || insertedText === '.') {
-    return insertPlainText('.') ?? previousText;
+  // Fast keystrokes can arrive as one edit.
+  const isTypedFraction =
+    prefix !== '' && removedText === '' && /^[.,]\d+$/.test(insertedText);
+  if (insertedText === ',' || insertedText === '.' || isTypedFraction) {
+    return insertPlainText(`.${insertedText.slice(1)}`) ?? previousText;
+  }
+  if (hasStaleGrouping(previousText, nextText, numberFormat)) {
+    return (
+      toFieldText(toPlainText(nextText, numberFormat), numberFormat) ?? nextText
+    );
   }
   if (removedText.length + insertedText.length <= 1) {
     const isDigitAfterZero =
