@@ -1,4 +1,10 @@
-import { addDays, getEarlierDate, type CalendarDate } from './calendarDate';
+import {
+  addDays,
+  getEarlierDate,
+  getLaterDate,
+  MAX_DATE,
+  type CalendarDate,
+} from './calendarDate';
 import {
   getOccurrenceDate,
   listOccurrenceDates,
@@ -82,11 +88,26 @@ export function getScheduledDate(occurrence: TransactionRecord): CalendarDate {
   return occurrence.occurrenceDate ?? occurrence.date;
 }
 
-function removeOccurrencesAfter(
-  endDate: CalendarDate | null,
+/** Drops the later occurrences that are scheduled after the end date, and lets them return if it is extended. */
+function applyEndDate(
+  series: Series,
   occurrences: TransactionRecord[],
-): TransactionRecord[] {
-  return occurrences.filter(({ date }) => endDate === null || date <= endDate);
+): TransactionRecords {
+  const lastDate = getLaterDate(
+    getEarlierDate(series.endDate ?? MAX_DATE, series.lastGeneratedDate),
+    getScheduledDate(occurrences[0]),
+  );
+  const dates = listOccurrenceDates(
+    series.anchorDate,
+    series.recurrence,
+    lastDate,
+  );
+  return {
+    series: [{ ...series, lastGeneratedDate: dates[dates.length - 1] }],
+    transactions: occurrences.filter(
+      occurrence => getScheduledDate(occurrence) <= lastDate,
+    ),
+  };
 }
 
 /**
@@ -124,17 +145,11 @@ function shiftSchedule(
       date: keepsDate ? occurrence.date : occurrenceDate,
     };
   });
-  return {
-    series: [
-      {
-        ...series,
-        id: parent.id,
-        anchorDate,
-        lastGeneratedDate: shiftDate(series.lastGeneratedDate),
-      },
-    ],
-    transactions: removeOccurrencesAfter(series.endDate, transactions),
-  };
+  const lastGeneratedDate = shiftDate(series.lastGeneratedDate);
+  return applyEndDate(
+    { ...series, id: parent.id, anchorDate, lastGeneratedDate },
+    transactions,
+  );
 }
 
 /**
@@ -159,13 +174,7 @@ export function editFutureOccurrences(
   }));
   const hasSameRecurrence = fields.recurrence === series.recurrence;
   if (hasSameRecurrence && fields.date === edited.date) {
-    return {
-      series: [updatedSeries],
-      transactions: removeOccurrencesAfter(
-        fields.recurrenceEnd,
-        updatedOccurrences,
-      ),
-    };
+    return applyEndDate(updatedSeries, updatedOccurrences);
   }
 
   const records = hasSameRecurrence
