@@ -6,3 +6,9 @@ jest.mock(
 );
 
 setUpTests();
+
+// React Native sets this on a phone. Without it RTK Query assumes server rendering and uses no layout effects.
+Object.defineProperty(globalThis, 'navigator', {
+  configurable: true,
+  value: { product: 'ReactNative' },
+});
