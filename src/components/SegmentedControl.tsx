@@ -18,7 +18,7 @@ export interface SegmentedControlProps<Value> {
   label: string;
   segments: readonly Segment<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   variant?: 'muted' | 'header';
 }
 

@@ -10,6 +10,13 @@ export const CATEGORY_KINDS = [
 
 export type CategoryKind = (typeof CATEGORY_KINDS)[number];
 
+/** Whether categories of `kind` hold snapshot lines, not transactions. */
+export function isBalanceKind(
+  kind: CategoryKind,
+): kind is 'asset' | 'liability' {
+  return kind === 'asset' || kind === 'liability';
+}
+
 export const CATEGORY_COLORS = [
   'green',
   'cyan',
@@ -228,4 +235,27 @@ export function sortByUsage(
   return [...categories].sort(
     (first, second) => second.usageCount - first.usageCount,
   );
+}
+
+const DEFAULT_ICONS: Record<CategoryKind, CategoryIcon> = {
+  asset: 'landmark',
+  liability: 'hand-coins',
+  income: 'coins',
+  expense: 'shopping-bag',
+};
+
+/** A new category starts with a color that no other of its kind has, while one is left. */
+export function suggestAppearance(
+  kind: CategoryKind,
+  otherCategories: Category[],
+): Pick<Category, 'icon' | 'color'> {
+  const unusedColor = CATEGORY_COLORS.find(color =>
+    otherCategories.every(other => other.color !== color),
+  );
+  return {
+    icon: DEFAULT_ICONS[kind],
+    color:
+      unusedColor ??
+      CATEGORY_COLORS[otherCategories.length % CATEGORY_COLORS.length],
+  };
 }

@@ -11,6 +11,8 @@ import { Footer } from '../Footer';
 import { SheetContext } from './Sheet';
 
 export interface SheetBodyProps {
+  /** Pinned above the content. */
+  header?: ReactNode;
   /** Pinned below the content, and above the keyboard. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
@@ -20,23 +22,30 @@ export interface SheetBodyProps {
 
 /** The scrolling content of a `Sheet`, which takes its height from it. */
 export function SheetBody({
+  header,
   footer,
   contentStyle,
   scrollViewRef,
   children,
 }: SheetBodyProps): ReactElement {
   const setBodyHeight = useRequiredContext(SheetContext, 'Sheet');
+  const headerSize = useLayoutSize();
   const contentSize = useLayoutSize();
   const footerSize = useLayoutSize();
 
   useEffect(() => {
     if (contentSize.height > 0) {
-      setBodyHeight(contentSize.height + footerSize.height);
+      setBodyHeight(headerSize.height + contentSize.height + footerSize.height);
     }
-  }, [contentSize.height, footerSize.height, setBodyHeight]);
+  }, [headerSize.height, contentSize.height, footerSize.height, setBodyHeight]);
 
   return (
     <>
+      {header ? (
+        <View onLayout={headerSize.onLayout} style={styles.header}>
+          {header}
+        </View>
+      ) : null}
       <BottomSheetScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
@@ -54,6 +63,11 @@ export function SheetBody({
 }
 
 const styles = StyleSheet.create({
+  header: {
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
   content: {
     gap: spacing.md,
     paddingVertical: spacing.xxs,

@@ -1,3 +1,131 @@
 import type { categories as english } from '../en/categories';
 
-export const categories: typeof english = {};
+export const categories: typeof english = {
+  title: 'Kategorien',
+  kind: 'Art der Kategorie',
+  manage: 'Kategorien verwalten',
+  newCategory: 'Neue Kategorie',
+  addOwn: 'Eigene hinzufügen',
+  edit: 'Kategorie bearbeiten',
+  incomplete: 'Unvollständig',
+  restore: 'Zurückholen',
+  restoreNamed: '{{name}} zurückholen',
+  restored: '„{{name}}“ zurückgeholt',
+  new: {
+    asset: 'Neue Kategorie für Vermögen',
+    liability: 'Neue Kategorie für Schulden',
+    income: 'Neue Kategorie für Einnahmen',
+    expense: 'Neue Kategorie für Ausgaben',
+  },
+  groups: {
+    preset: 'Standard',
+    custom: 'Eigene',
+    archived: 'Archiviert',
+  },
+  usage: {
+    none: 'Noch nicht verwendet',
+    earlierSnapshots: 'In früheren Ständen',
+    transactions_one: '{{count, integer}} Buchung',
+    transactions_other: '{{count, integer}} Buchungen',
+  },
+  empty: {
+    title: 'Keine Kategorien',
+    message:
+      'Alle Kategorien dieser Art sind archiviert. Hol eine zurück oder leg eine eigene an.',
+  },
+  form: {
+    name: 'Name',
+    color: 'Farbe',
+    icon: 'Symbol',
+    add: 'Kategorie hinzufügen',
+  },
+  nameErrors: {
+    empty: 'Gib der Kategorie einen Namen.',
+    tooLong: 'Verwende höchstens {{maxLength}} Zeichen.',
+    duplicate:
+      'Dieser Name ist vergeben, vielleicht im Archiv. Wähle einen anderen.',
+  },
+  removal: {
+    open: 'Archivieren oder löschen',
+    title: '„{{name}}“ entfernen?',
+    archive: 'Archivieren',
+    rules: {
+      unused:
+        'Diese Kategorie wird nirgends verwendet. Löschen lässt sich nicht rückgängig machen.',
+      preset:
+        'Eine Standardkategorie lässt sich nicht löschen. Archivieren blendet sie in der Auswahl aus, ändert keine Summe und ist umkehrbar.',
+      inUse:
+        'Diese Kategorie wird verwendet und lässt sich nicht löschen. Archivieren blendet sie in der Auswahl aus, ändert keine Summe und ist umkehrbar.',
+    },
+    done: {
+      archive: '„{{name}}“ archiviert',
+      delete: '„{{name}}“ gelöscht',
+    },
+  },
+  detail: {
+    balance: {
+      asset: 'Wert am {{date}}',
+      liability: 'Geschuldet am {{date}}',
+    },
+    since: 'seit {{date}}',
+    history: 'Verlauf',
+    lastKnown: 'Zuletzt bekannt',
+    holdings: 'Positionen',
+    update: 'Aktualisieren',
+    noHoldings: 'Dein letzter Stand enthält keine Position dieser Kategorie.',
+    archived:
+      'Archiviert: in der Auswahl ausgeblendet, zählt aber in den Summen.',
+    emptyTitle: 'Noch kein Verlauf',
+    emptyMessage:
+      'Nimm eine Position dieser Kategorie in einen Stand auf, dann beginnt hier ihr Verlauf.',
+    addSnapshot: 'Stand erfassen',
+  },
+  colors: {
+    green: 'Grün',
+    cyan: 'Türkis',
+    violet: 'Violett',
+    amber: 'Bernstein',
+    lime: 'Limette',
+    coral: 'Koralle',
+    blue: 'Blau',
+    gray: 'Grau',
+  },
+  icons: {
+    wallet: 'Geldbörse',
+    'piggy-bank': 'Sparschwein',
+    landmark: 'Bank',
+    'trending-up': 'Steigende Kurve',
+    bitcoin: 'Bitcoin',
+    coins: 'Münzen',
+    house: 'Haus',
+    'building-2': 'Gebäude',
+    car: 'Auto',
+    sailboat: 'Boot',
+    gem: 'Edelstein',
+    watch: 'Uhr',
+    briefcase: 'Aktentasche',
+    palette: 'Palette',
+    sprout: 'Keimling',
+    'graduation-cap': 'Doktorhut',
+    'hand-coins': 'Hand mit Münzen',
+    gift: 'Geschenk',
+    umbrella: 'Schirm',
+    'credit-card': 'Karte',
+    'key-round': 'Schlüssel',
+    laptop: 'Laptop',
+    'undo-2': 'Rückpfeil',
+    repeat: 'Schleife',
+    'shopping-basket': 'Korb',
+    utensils: 'Besteck',
+    'tram-front': 'Straßenbahn',
+    'shopping-bag': 'Tasche',
+    dumbbell: 'Hantel',
+    plane: 'Flugzeug',
+    zap: 'Blitz',
+    ticket: 'Ticket',
+    'heart-pulse': 'Herz',
+    'paw-print': 'Pfote',
+    baby: 'Baby',
+    ellipsis: 'Punkte',
+  },
+};

@@ -1,3 +1,131 @@
 import type { categories as english } from '../en/categories';
 
-export const categories: typeof english = {};
+export const categories: typeof english = {
+  title: 'Catégories',
+  kind: 'Type de catégorie',
+  manage: 'Gérer les catégories',
+  newCategory: 'Nouvelle catégorie',
+  addOwn: 'Ajouter la vôtre',
+  edit: 'Modifier la catégorie',
+  incomplete: 'Incomplet',
+  restore: 'Restaurer',
+  restoreNamed: 'Restaurer {{name}}',
+  restored: 'Catégorie « {{name}} » restaurée',
+  new: {
+    asset: 'Nouvelle catégorie d’actifs',
+    liability: 'Nouvelle catégorie de dettes',
+    income: 'Nouvelle catégorie de revenus',
+    expense: 'Nouvelle catégorie de dépenses',
+  },
+  groups: {
+    preset: 'Prédéfinies',
+    custom: 'Les vôtres',
+    archived: 'Archivées',
+  },
+  usage: {
+    none: 'Pas encore utilisée',
+    earlierSnapshots: 'Dans des bilans antérieurs',
+    transactions_one: '{{count, integer}} opération',
+    transactions_other: '{{count, integer}} opérations',
+  },
+  empty: {
+    title: 'Aucune catégorie',
+    message:
+      'Toutes les catégories de ce type sont archivées. Restaurez-en une ou ajoutez la vôtre.',
+  },
+  form: {
+    name: 'Nom',
+    color: 'Couleur',
+    icon: 'Icône',
+    add: 'Ajouter la catégorie',
+  },
+  nameErrors: {
+    empty: 'Donnez un nom à la catégorie.',
+    tooLong: 'Utilisez au plus {{maxLength}} caractères.',
+    duplicate:
+      'Ce nom est déjà pris, peut-être par une catégorie archivée. Choisissez-en un autre.',
+  },
+  removal: {
+    open: 'Archiver ou supprimer',
+    title: 'Retirer « {{name}} » ?',
+    archive: 'Archiver',
+    rules: {
+      unused:
+        'Cette catégorie n’est pas utilisée. Sa suppression est définitive.',
+      preset:
+        'Une catégorie prédéfinie ne peut pas être supprimée. L’archiver la masque dans les listes, ne change aucun total et peut être annulé.',
+      inUse:
+        'Cette catégorie est utilisée et ne peut pas être supprimée. L’archiver la masque dans les listes, ne change aucun total et peut être annulé.',
+    },
+    done: {
+      archive: 'Catégorie « {{name}} » archivée',
+      delete: 'Catégorie « {{name}} » supprimée',
+    },
+  },
+  detail: {
+    balance: {
+      asset: 'Valeur au {{date}}',
+      liability: 'Dû au {{date}}',
+    },
+    since: 'depuis le {{date}}',
+    history: 'Historique',
+    lastKnown: 'Dernier connu',
+    holdings: 'Soldes',
+    update: 'Mettre à jour',
+    noHoldings: 'Votre dernier bilan n’a aucun solde dans cette catégorie.',
+    archived:
+      'Archivée : masquée dans les listes, mais comptée dans les totaux.',
+    emptyTitle: 'Pas encore d’historique',
+    emptyMessage:
+      'Ajoutez un solde de cette catégorie à un bilan et son historique commencera ici.',
+    addSnapshot: 'Ajouter un bilan',
+  },
+  colors: {
+    green: 'Vert',
+    cyan: 'Cyan',
+    violet: 'Violet',
+    amber: 'Ambre',
+    lime: 'Citron vert',
+    coral: 'Corail',
+    blue: 'Bleu',
+    gray: 'Gris',
+  },
+  icons: {
+    wallet: 'Portefeuille',
+    'piggy-bank': 'Tirelire',
+    landmark: 'Banque',
+    'trending-up': 'Courbe en hausse',
+    bitcoin: 'Bitcoin',
+    coins: 'Pièces',
+    house: 'Maison',
+    'building-2': 'Immeuble',
+    car: 'Voiture',
+    sailboat: 'Bateau',
+    gem: 'Pierre précieuse',
+    watch: 'Montre',
+    briefcase: 'Mallette',
+    palette: 'Palette',
+    sprout: 'Pousse',
+    'graduation-cap': 'Diplôme',
+    'hand-coins': 'Main et pièces',
+    gift: 'Cadeau',
+    umbrella: 'Parapluie',
+    'credit-card': 'Carte',
+    'key-round': 'Clé',
+    laptop: 'Ordinateur',
+    'undo-2': 'Flèche de retour',
+    repeat: 'Boucle',
+    'shopping-basket': 'Panier',
+    utensils: 'Couverts',
+    'tram-front': 'Tramway',
+    'shopping-bag': 'Sac',
+    dumbbell: 'Haltère',
+    plane: 'Avion',
+    zap: 'Éclair',
+    ticket: 'Billet',
+    'heart-pulse': 'Cœur',
+    'paw-print': 'Patte',
+    baby: 'Bébé',
+    ellipsis: 'Points',
+  },
+};
