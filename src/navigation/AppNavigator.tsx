@@ -6,7 +6,10 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { OverlayHost } from '../components/overlays/OverlayHost';
+import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectSettings } from '../store/settingsSlice';
 import { useTheme } from '../styles/useTheme';
@@ -46,6 +49,9 @@ export function AppNavigator(): ReactElement {
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Categories" component={CategoriesScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

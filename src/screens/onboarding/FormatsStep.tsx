@@ -17,7 +17,7 @@ import { formatExampleDate } from '../../i18n/dateFormatter';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
 import { selectSettings } from '../../store/settingsSlice';
-import { LanguageRow } from '../settings/LanguageRow';
+import { LanguageRow } from '../settings/formatRows';
 import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { StepLayout, type StepProps } from './StepLayout';
 

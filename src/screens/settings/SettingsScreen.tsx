@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NavigationBar } from '../../components/NavigationBar';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { Section } from '../../components/Section';
+import { SettingsRow } from '../../components/SettingsRow';
+import { CurrencyRow } from './CurrencyRow';
+import { DateFormatRow, LanguageRow, NumberFormatRow } from './formatRows';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <NavigationBar title={t('settings.title')} />
+      <ScreenScrollView>
+        <Section title={t('settings.groups.display')} variant="minor">
+          <RowGroup>
+            <CurrencyRow />
+            <NumberFormatRow />
+            <DateFormatRow />
+            <LanguageRow />
+          </RowGroup>
+        </Section>
+        <Section title={t('settings.groups.data')} variant="minor">
+          <RowGroup>
+            <SettingsRow
+              icon={Tags}
+              label={t('categories.title')}
+              onPress={() => navigation.navigate('Categories')}
+            />
+          </RowGroup>
+        </Section>
+        <RowGroup>
+          <SettingsRow
+            icon={Info}
+            label={t('settings.about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
