@@ -4,6 +4,7 @@ import type { Services } from '../services/services';
 import { enforceClientSupport } from './clientSupport';
 import type { OperationContext } from './context';
 import { getDisplayCurrency } from './displayCurrency';
+import { logFailure } from './logFailure';
 import { loadSettings } from './settings';
 
 export type StartResult =
@@ -18,6 +19,10 @@ export type StartResult =
   | { status: 'databaseFailure'; error: unknown; settings: Settings };
 
 export async function startApp(services: Services): Promise<StartResult> {
+  // Shared and picked files hold the user's records unencrypted. The launch does not wait for their removal.
+  services.fileSystem
+    .clearCachedFiles()
+    .catch(error => logFailure('clearCachedFiles', error));
   let settings = getDefaultSettings(services.deviceInfo.getLocale());
   try {
     settings = await loadSettings(services);
