@@ -5,13 +5,14 @@ import {
 import type { ReactElement } from 'react';
 import { AnalyticsScreen } from '../screens/analytics/AnalyticsScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { NewEntryButton } from '../screens/entry/NewEntryButton';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} centerButton={null} />;
+  return <TabBar {...props} centerButton={<NewEntryButton />} />;
 }
 
 export function TabNavigator(): ReactElement {

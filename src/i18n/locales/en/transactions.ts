@@ -1,1 +1,50 @@
-export const transactions = {};
+export const transactions = {
+  search: 'Search notes',
+  closeSearch: 'Close search',
+  notInTotals: 'Not in totals',
+  incomplete: 'Incomplete',
+  totalTooLarge: 'Too large to total',
+  upcoming: {
+    title: 'Upcoming',
+    caption: 'Not in totals yet',
+    showAll: 'Show all {{entryCount, integer}}',
+    showFewer: 'Show fewer',
+  },
+  filters: {
+    label: '{{name}}: {{value}}',
+    allTypes: 'All types',
+    allCategories: 'All categories',
+    categories: 'Categories',
+    categoryCount_one: '{{count, integer}} category',
+    categoryCount_other: '{{count, integer}} categories',
+    showAllCategories: 'Show all categories',
+    showCategories_one: 'Show {{count, integer}} category',
+    showCategories_other: 'Show {{count, integer}} categories',
+    deselect: 'Clear',
+    clear: 'Clear filters',
+  },
+  dates: {
+    any: 'Any date',
+    thisWeek: 'This week',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    lastYear: 'Last year',
+    custom: 'Custom range',
+    from: 'From',
+    to: 'To',
+    apply: 'Show this range',
+  },
+  matchCount_one: '{{count, integer}} entry',
+  matchCount_other: '{{count, integer}} entries',
+  matchTotal: 'Total of matching entries',
+  empty: {
+    title: 'No transactions yet',
+    message:
+      'Add what you spend and earn, and your net worth stays current between snapshots.',
+  },
+  noMatch: {
+    title: 'No entries match',
+    message: 'Try another word, a wider date range or fewer filters.',
+  },
+};

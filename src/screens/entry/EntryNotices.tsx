@@ -1,0 +1,54 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Layers from 'lucide-react-native/icons/layers';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { countDueOccurrences } from '../../domain/entryForm';
+import type { Schedule } from '../../domain/seriesEdit';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/sessionSlice';
+import { useGetSnapshotIdByDateQuery } from '../../store/snapshotsApi';
+
+export interface EntryNoticesProps extends Schedule {
+  isOccurrence: boolean;
+}
+
+/** What the entry's date and recurrence mean for net worth and the totals. */
+export const EntryNotices = memo(function EntryNoticesView({
+  isOccurrence,
+  ...schedule
+}: EntryNoticesProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const today = useAppSelector(selectToday);
+  const { date } = schedule;
+  const hasSnapshot = Boolean(useGetSnapshotIdByDateQuery(date).currentData);
+  const dueCount = isOccurrence ? 0 : countDueOccurrences(schedule, today);
+  return (
+    <>
+      {hasSnapshot && (
+        <Banner
+          tone="neutral"
+          icon={Layers}
+          message={t('entry.notices.snapshot')}
+        />
+      )}
+      {date > today && (
+        <Banner
+          tone="neutral"
+          icon={CalendarClock}
+          message={t('entry.notices.upcoming', { date: formatDate(date) })}
+        />
+      )}
+      {dueCount > 0 && (
+        <Banner
+          tone="neutral"
+          icon={Repeat}
+          message={t('entry.notices.dueOccurrences', { count: dueCount })}
+        />
+      )}
+    </>
+  );
+});
