@@ -29,6 +29,7 @@ const brandColors = {
   lavender: '#C6C2FF',
   lime: '#C7FB33',
   onAccent: '#252233',
+  chartArea: '#53EFAE',
   switchTrack: '#0FA36B',
   switchThumb: '#FFFFFF',
 };

@@ -8,4 +8,79 @@ export const dashboard: typeof english = {
       'Notiere, was du heute besitzt und schuldest. Zwischen zwei Ständen halten Einnahmen und Ausgaben die Zahl aktuell.',
     addSnapshot: 'Ersten Stand erfassen',
   },
+  noSnapshot: {
+    heading: 'Ein Stand fehlt noch zum Überblick',
+    message:
+      'Notiere, was du besitzt und schuldest. Danach halten deine Buchungen die Zahl aktuell.',
+  },
+  header: {
+    hideAmounts: 'Beträge ausblenden',
+    showAmounts: 'Beträge einblenden',
+    settings: 'Einstellungen',
+  },
+  netWorth: {
+    snapshot: 'Nettovermögen · erfasst',
+    estimate: 'Nettovermögen · geschätzt',
+    hint: 'Zeigt die Rechnung dahinter',
+    since: 'seit {{date}}',
+    firstSnapshot: 'Dein erster Stand',
+  },
+  incomplete: 'Unvollständig',
+  sum: {
+    title: 'So setzt es sich zusammen',
+    snapshot: 'Letzter Stand',
+    estimateTotal: 'Heute geschätzt',
+    estimateNote:
+      'Märkte und Wechselkurse bewegen die Schätzung nicht. Sie fließen mit deinem nächsten Stand ein.',
+    snapshotNote:
+      'Ein Stand gilt für das Ende seines Tages. Ab morgen bewegen Buchungen die Zahl wieder.',
+  },
+  updateBalances: 'Positionen aktualisieren',
+  overdue: {
+    title: 'Zeit für einen neuen Stand',
+    message:
+      'Dein letzter ist {{dayCount, integer}} Tage alt. Ein neuer bringt die Schätzung wieder auf Kurs.',
+  },
+  chart: {
+    title: 'Verlauf',
+    snapshot: 'Stand',
+    estimate: 'Geschätzt',
+    lookUp: 'Tag nachschlagen',
+    range: 'Zeitspanne des Diagramms',
+    singlePoint:
+      'Das ist dein erster Punkt. Von hier wächst die Linie Tag für Tag.',
+  },
+  ranges: {
+    month: {
+      label: '1M',
+      name: 'letzter Monat',
+    },
+    half: {
+      label: '6M',
+      name: 'letzte 6 Monate',
+    },
+    year: {
+      label: '1J',
+      name: 'letzte 12 Monate',
+    },
+    all: {
+      label: 'Alle',
+      name: 'gesamte Zeit',
+    },
+  },
+  allocation: {
+    title: 'Besitz und Schulden',
+    update: 'Aktualisieren',
+    assets: 'Vermögen am {{date}}',
+    liabilities: 'Schulden am {{date}}',
+  },
+  insights: {
+    title: '{{month}} in wenigen Worten',
+    message: 'Was sich geändert hat und warum',
+  },
+  recent: {
+    title: 'Zuletzt',
+    viewAll: 'Alle anzeigen',
+    emptyMessage: 'Buchungen bewegen deine Schätzung',
+  },
 };

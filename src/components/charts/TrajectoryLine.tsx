@@ -1,0 +1,63 @@
+import { useId, type ReactElement } from 'react';
+import { CurveType, LineChart } from 'react-native-gifted-charts';
+import { LinearGradient, Stop } from 'react-native-svg';
+import { useTheme } from '../../styles/useTheme';
+import {
+  PLOT_HEIGHT,
+  PLOT_INSET,
+  type TrajectoryLayout,
+} from './trajectoryLayout';
+
+export interface TrajectoryLineProps {
+  layout: TrajectoryLayout;
+}
+
+/** With these, LineChart draws `maxValue` at its own top edge and zero `height` below it, where the markers expect them. */
+const ALIGNMENT_PROPS = {
+  hideAxesAndRules: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  xAxisThickness: 0,
+  yAxisExtraHeight: 4,
+  overflowBottom: 3,
+};
+
+/** The dashed line and the area below it. */
+export function TrajectoryLine({ layout }: TrajectoryLineProps): ReactElement {
+  const { colors } = useTheme();
+  const gradientId = useId();
+
+  function renderGradient(): ReactElement {
+    return (
+      <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+        <Stop offset={0} stopColor={colors.chartArea} stopOpacity={0.4} />
+        <Stop offset={1} stopColor={colors.chartArea} stopOpacity={0} />
+      </LinearGradient>
+    );
+  }
+
+  return (
+    <LineChart
+      {...ALIGNMENT_PROPS}
+      data={layout.points.map(point => ({ value: PLOT_HEIGHT - point.y }))}
+      maxValue={PLOT_HEIGHT}
+      height={PLOT_HEIGHT}
+      width={layout.width}
+      initialSpacing={PLOT_INSET}
+      endSpacing={0}
+      spacing={layout.pointSpacing}
+      disableScroll
+      hideDataPoints
+      curved
+      // A cubic curve overshoots its points.
+      curveType={CurveType.QUADRATIC}
+      color={colors.chartLine}
+      thickness={2}
+      strokeDashArray={[4, 5]}
+      strokeLinecap="round"
+      areaChart
+      areaGradientId={gradientId}
+      areaGradientComponent={renderGradient}
+    />
+  );
+}

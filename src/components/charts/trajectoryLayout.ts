@@ -1,0 +1,104 @@
+import { countDaysBetween, type CalendarDate } from '../../domain/calendarDate';
+import { samplePoints, type ChartPoint } from '../../domain/chartSampling';
+import { listDateTicks, type DateTick } from '../../domain/dateAxis';
+import { getValueOffset, type ValueAxis } from '../../domain/valueAxis';
+
+export interface PlotPoint extends ChartPoint {
+  x: number;
+  y: number;
+}
+
+export interface TrajectoryLayout {
+  width: number;
+  axis: ValueAxis;
+  points: PlotPoint[];
+  pointSpacing: number;
+  dotRadius: number;
+  dateTicks: (DateTick & { x: number })[];
+}
+
+export const PLOT_HEIGHT = 150;
+
+/** Room for the first and the last marker. */
+export const PLOT_INSET = 7;
+
+export const MAX_DOT_RADIUS = 4;
+const MIN_DOT_RADIUS = 1;
+const DOT_RADIUS_PER_GAP = 0.32;
+const MIN_POINT_SPACING = 2;
+
+function getDotRadius(points: PlotPoint[]): number {
+  const dots = points.filter(point => point.pointType === 'snapshot');
+  const gaps = dots
+    .slice(1)
+    .map((dot, index) => dot.x - dots[index].x)
+    .sort((first, second) => first - second);
+  const medianGap = gaps[Math.floor(gaps.length / 2)] ?? Infinity;
+  return Math.min(
+    MAX_DOT_RADIUS,
+    Math.max(MIN_DOT_RADIUS, medianGap * DOT_RADIUS_PER_GAP),
+  );
+}
+
+/** Samples are evenly spaced but their dates are not, so `date` is interpolated between its two neighbours. */
+function getDateOffset(points: PlotPoint[], date: CalendarDate): number {
+  const nextIndex = points.findIndex(point => point.date >= date);
+  const next = points[nextIndex];
+  if (next.date === date) {
+    return next.x;
+  }
+  const previous = points[nextIndex - 1];
+  const fraction =
+    countDaysBetween(previous.date, date) /
+    countDaysBetween(previous.date, next.date);
+  return previous.x + fraction * (next.x - previous.x);
+}
+
+/** Positions `dailyPoints`, of which there is at least one, in a plot of `width` by `PLOT_HEIGHT`. */
+export function buildTrajectoryLayout(
+  dailyPoints: ChartPoint[],
+  axis: ValueAxis,
+  width: number,
+  pinnedDate?: CalendarDate,
+): TrajectoryLayout {
+  const lineWidth = width - 2 * PLOT_INSET;
+  const samples = samplePoints(
+    dailyPoints,
+    Math.floor(width / MIN_POINT_SPACING),
+    pinnedDate,
+  );
+  const firstX = samples.length === 1 ? width / 2 : PLOT_INSET;
+  const pointSpacing = lineWidth / Math.max(samples.length - 1, 1);
+  const points = samples.map((sample, index) => ({
+    ...sample,
+    x: firstX + index * pointSpacing,
+    y: getValueOffset(axis, sample.netWorthMinor, PLOT_HEIGHT),
+  }));
+  const dateTicks = listDateTicks(
+    { startDate: points[0].date, endDate: points[points.length - 1].date },
+    width,
+  ).map(tick => ({ ...tick, x: getDateOffset(points, tick.date) }));
+  return {
+    width,
+    axis,
+    points,
+    pointSpacing,
+    dotRadius: getDotRadius(points),
+    dateTicks,
+  };
+}
+
+/** The point nearest to `x`. A snapshot counts as `snapshotBias` points nearer than it is. */
+export function findNearestPoint(
+  points: PlotPoint[],
+  x: number,
+  snapshotBias: number = 0,
+): PlotPoint {
+  function getDistance(point: PlotPoint): number {
+    const bias = point.pointType === 'snapshot' ? snapshotBias : 0;
+    return Math.abs(point.x - x) - bias;
+  }
+  return points.reduce((nearest, point) =>
+    getDistance(point) < getDistance(nearest) ? point : nearest,
+  );
+}
