@@ -1,7 +1,7 @@
 // Renders the app icons and the launch images from assets/mark.svg.
 import { chromium, type Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import which from 'which';
+import playwrightConfig from '../playwright.config';
 
 interface ImageSpec {
   path: string;
@@ -81,10 +81,7 @@ async function renderImage(
 
 async function generateIcons(): Promise<void> {
   const markSvg = readFileSync('assets/mark.svg', 'utf8');
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-    args: ['--disable-background-networking'],
-  });
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
   try {
     const page = await browser.newPage();
     for (const spec of IMAGE_SPECS) {
