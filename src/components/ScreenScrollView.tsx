@@ -15,6 +15,7 @@ export interface ScreenScrollViewProps {
   header?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   ref?: Ref<ComponentRef<typeof ScrollView>>;
+  onScroll?(offsetY: number): void;
   children: ReactNode;
 }
 
@@ -22,6 +23,7 @@ export function ScreenScrollView({
   header,
   contentStyle,
   ref,
+  onScroll,
   children,
 }: ScreenScrollViewProps): ReactElement {
   const styles = useStyles();
@@ -35,9 +37,10 @@ export function ScreenScrollView({
         keyboardDismissMode="interactive"
         bounces={!header}
         scrollEventThrottle={32}
-        onScroll={event =>
-          setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm)
-        }
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          setIsScrolled(contentOffset.y > spacing.sm);
+          onScroll?.(contentOffset.y);
+        }}
         contentContainerStyle={styles.scrollContent}
       >
         {header}

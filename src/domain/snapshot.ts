@@ -12,7 +12,9 @@ import { isWithinDigitLimit } from './money';
 
 const MAX_SNAPSHOT_AGE_DAYS = 35;
 
-export type BalanceKind = 'asset' | 'liability';
+export const BALANCE_KINDS = ['asset', 'liability'] as const;
+
+export type BalanceKind = (typeof BALANCE_KINDS)[number];
 
 export interface SnapshotRecord {
   id: string;

@@ -69,14 +69,23 @@ export function buildChangeBreakdown({
     : null;
 }
 
+/** A holding that moved between assets and liabilities has no match, since its amounts have opposite signs. */
+export function findMatchingLine(
+  lines: SnapshotLine[],
+  { holdingId, kind }: Pick<SnapshotLine, 'holdingId' | 'kind'>,
+): SnapshotLine | null {
+  return (
+    lines.find(line => line.holdingId === holdingId && line.kind === kind) ??
+    null
+  );
+}
+
 export function compareLines(
   lines: SnapshotLine[],
   previousLines: SnapshotLine[],
 ): ComparedLine[] {
   return lines.map(line => {
-    const previousLine =
-      previousLines.find(({ holdingId }) => holdingId === line.holdingId) ??
-      null;
+    const previousLine = findMatchingLine(previousLines, line);
     const previousMinor = previousLine?.convertedMinor ?? null;
     const changeMinor =
       line.convertedMinor === null || previousMinor === null
@@ -90,6 +99,5 @@ export function listRemovedLines(
   lines: SnapshotLine[],
   previousLines: SnapshotLine[],
 ): SnapshotLine[] {
-  const holdingIds = new Set(lines.map(line => line.holdingId));
-  return previousLines.filter(line => !holdingIds.has(line.holdingId));
+  return previousLines.filter(line => !findMatchingLine(lines, line));
 }

@@ -10,6 +10,8 @@ import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SnapshotEditorScreen } from '../screens/snapshotEditor/SnapshotEditorScreen';
+import { SnapshotDetailScreen } from '../screens/snapshots/SnapshotDetailScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectSettings } from '../store/settingsSlice';
 import { useTheme } from '../styles/useTheme';
@@ -49,6 +51,14 @@ export function AppNavigator(): ReactElement {
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="SnapshotDetail"
+              component={SnapshotDetailScreen}
+            />
+            <Stack.Screen
+              name="SnapshotEditor"
+              component={SnapshotEditorScreen}
+            />
             <Stack.Screen name="Categories" component={CategoriesScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />

@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { AnalyticsScreen } from '../screens/analytics/AnalyticsScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { SnapshotsScreen } from '../screens/snapshots/SnapshotsScreen';
 import { NewEntryButton } from '../screens/entry/NewEntryButton';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={DashboardScreen} />
+      <Tab.Screen name="Snapshots" component={SnapshotsScreen} />
       <Tab.Screen name="Analytics" component={AnalyticsScreen} />
     </Tab.Navigator>
   );

@@ -2,12 +2,15 @@ import type { Allocation } from '../domain/allocation';
 import type { CalendarDate } from '../domain/calendarDate';
 import type { Snapshot, SnapshotInput, SnapshotYear } from '../domain/snapshot';
 import type { SnapshotDetail } from '../domain/snapshotChange';
+import type { DraftSource } from '../domain/snapshotDraft';
+import {
+  getDraftSource,
+  type DraftSourceQuery,
+} from '../operations/snapshotDraftSource';
 import {
   getAllocation,
-  getPreviousSnapshot,
   getSnapshotDetail,
   getSnapshotIdByDate,
-  getSnapshotTemplate,
   listSnapshotYears,
 } from '../operations/snapshotQueries';
 import { deleteSnapshot, saveSnapshot } from '../operations/snapshots';
@@ -27,16 +30,10 @@ export const snapshotsApi = baseApi.injectEndpoints({
       queryFn: createQueryFn(getSnapshotIdByDate),
       providesTags: ['Snapshot'],
     }),
-    getSnapshotTemplate: build.query<Snapshot | null, CalendarDate>({
-      queryFn: createQueryFn(getSnapshotTemplate),
-      providesTags: ['Snapshot'],
-    }),
-    getPreviousSnapshot: build.query<
-      Snapshot | null,
-      Pick<Snapshot, 'id' | 'date'>
-    >({
-      queryFn: createQueryFn(getPreviousSnapshot),
-      providesTags: ['Snapshot'],
+    // Without tags, so that no refetch can replace or unmount an editor that holds unsaved input.
+    getDraftSource: build.query<DraftSource, DraftSourceQuery>({
+      queryFn: createQueryFn(getDraftSource),
+      keepUnusedDataFor: 0,
     }),
     getAllocation: build.query<Allocation | null, void>({
       queryFn: createQueryFn(getAllocation),
@@ -57,8 +54,8 @@ export const {
   useListSnapshotYearsQuery,
   useGetSnapshotDetailQuery,
   useGetSnapshotIdByDateQuery,
-  useGetSnapshotTemplateQuery,
-  useGetPreviousSnapshotQuery,
+  useGetDraftSourceQuery,
+  useLazyGetDraftSourceQuery,
   useGetAllocationQuery,
   useSaveSnapshotMutation,
   useDeleteSnapshotMutation,

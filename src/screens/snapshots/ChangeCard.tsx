@@ -1,0 +1,154 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import Info from 'lucide-react-native/icons/info';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ChangeText } from '../../components/ChangeText';
+import { IconBadge } from '../../components/IconBadge';
+import { Pill } from '../../components/Pill';
+import { useRateSheet } from '../../components/rates/useRateSheet';
+import { addDays } from '../../domain/calendarDate';
+import type { Exclusions } from '../../domain/exclusions';
+import type { SnapshotDetail } from '../../domain/snapshotChange';
+import { useFormatter } from '../../hooks/useFormatter';
+import { spacing } from '../../styles/tokens';
+import { Waterfall } from './Waterfall';
+
+export interface ChangeCardProps {
+  snapshot: SnapshotDetail;
+}
+
+function FirstSnapshotCard(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.firstSnapshot}>
+      <IconBadge icon={Flag} color="accent" />
+      <View style={styles.firstSnapshotText}>
+        <AppText role="heading" variant="emphasis">
+          {t('snapshots.change.firstTitle')}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('snapshots.change.firstMessage')}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+function MissingBreakdown({
+  missingRates,
+}: Pick<Exclusions, 'missingRates'>): ReactElement {
+  const { t } = useTranslation();
+  const showRate = useRateSheet();
+  if (missingRates.length === 0) {
+    return (
+      <AppText color="textSecondary">
+        {t('common.errors.totalOutOfRange')}
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <AppText color="textSecondary">
+        {t('snapshots.change.missingRates', { count: missingRates.length })}
+      </AppText>
+      <View style={styles.actions}>
+        {missingRates.map(rateKey => (
+          <Pill
+            key={rateKey.currency}
+            label={t('snapshots.change.enterRate', {
+              currency: rateKey.currency,
+            })}
+            onPress={() => showRate(rateKey)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function ChangeCard({
+  snapshot: { date, previousDate, changeMinor, breakdown, breakdownExclusions },
+}: ChangeCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const navigation = useNavigation();
+  const [isExplained, setIsExplained] = useState(false);
+  if (previousDate === null) {
+    return <FirstSnapshotCard />;
+  }
+  const dateRange = { startDate: addDays(previousDate, 1), endDate: date };
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titleRow}>
+        <AppText role="heading" weight="semiBold" style={styles.title}>
+          {t('snapshots.change.title', { date: formatDate(previousDate) })}
+        </AppText>
+        {changeMinor !== null && (
+          <ChangeText
+            amountMinor={changeMinor}
+            precision="exact"
+            variant="emphasis"
+          />
+        )}
+      </View>
+      {breakdown ? (
+        <>
+          <Waterfall breakdown={breakdown} isExplained={isExplained} />
+          <View style={styles.actions}>
+            <Pill
+              icon={Info}
+              label={t(
+                isExplained
+                  ? 'snapshots.change.hideExplanation'
+                  : 'snapshots.change.explain',
+              )}
+              onPress={() => setIsExplained(!isExplained)}
+            />
+            <Pill
+              icon={ReceiptText}
+              label={t('common.tabs.Transactions')}
+              onPress={() =>
+                navigation.navigate(
+                  'Tabs',
+                  { screen: 'Transactions', params: { dateRange } },
+                  { pop: true },
+                )
+              }
+            />
+          </View>
+        </>
+      ) : (
+        <MissingBreakdown missingRates={breakdownExclusions.missingRates} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    rowGap: spacing.sm,
+  },
+  firstSnapshot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  firstSnapshotText: { flex: 1 },
+});
