@@ -1,7 +1,7 @@
 // Renders the app icons and the launch images from assets/mark.svg.
 import { chromium, type Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import playwrightConfig from '../playwright.config';
+import which from 'which';
 
 interface ImageSpec {
   path: string;
@@ -81,7 +81,10 @@ async function renderImage(
 
 async function generateIcons(): Promise<void> {
   const markSvg = readFileSync('assets/mark.svg', 'utf8');
-  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
+  const browser = await chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    args: ['--disable-background-networking'],
+  });
   try {
     const page = await browser.newPage();
     for (const spec of IMAGE_SPECS) {
