@@ -1,0 +1,20 @@
+import { AppRegistry } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { name as appName } from '../../app.json';
+import { App } from '../../src/App';
+import { createPhoneDevServices } from './phoneDevServices';
+
+const services = createPhoneDevServices();
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);
