@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 export type LedgerErrorCode =
+  | 'aiNotAllowed'
   | 'categoryInUse'
   | 'categoryIsPreset'
   | 'duplicateCategoryName'

@@ -3,6 +3,9 @@ import { calendarDateSchema } from './calendarDate';
 import { LANGUAGES } from './language';
 import { PERIOD_TYPES, type Period } from './period';
 
+export const TOP_TRANSACTION_COUNT = 10;
+export const MAX_SUMMARY_NOTE_LENGTH = 40;
+
 export const summarySchema = z.object({
   id: z.string().min(1),
   periodType: z.enum(PERIOD_TYPES),

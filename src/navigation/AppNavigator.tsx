@@ -8,6 +8,8 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PaywallScreen } from '../screens/premium/PaywallScreen';
+import { SubscriptionSuccessScreen } from '../screens/premium/SubscriptionSuccessScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SnapshotEditorScreen } from '../screens/snapshotEditor/SnapshotEditorScreen';
@@ -60,6 +62,16 @@ export function AppNavigator(): ReactElement {
               component={SnapshotEditorScreen}
             />
             <Stack.Screen name="Categories" component={CategoriesScreen} />
+            <Stack.Screen
+              name="Paywall"
+              component={PaywallScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
+            <Stack.Screen
+              name="SubscriptionSuccess"
+              component={SubscriptionSuccessScreen}
+              options={{ animation: 'fade' }}
+            />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </>

@@ -7,6 +7,7 @@ import { createStore, type InitialState } from '../store/createStore';
 import { useAppSelector } from '../store/hooks';
 import { selectToday } from '../store/sessionSlice';
 import { selectSettings } from '../store/settingsSlice';
+import { startSubscriptionVerification } from '../store/subscriptionVerification';
 import { startSynchronization } from '../store/synchronization';
 import { AppNavigator } from './AppNavigator';
 
@@ -33,6 +34,10 @@ export function ReadyApp({
 }: ReadyAppProps): ReactElement {
   const [store] = useState(() => createStore(context, initialState));
   useEffect(() => startSynchronization(store, context), [store, context]);
+  useEffect(
+    () => startSubscriptionVerification(store, context),
+    [store, context],
+  );
   return (
     <Provider store={store}>
       <LocalizedApp />

@@ -10,10 +10,16 @@ import type { Settings } from '../domain/settings';
 import { getCurrentDate, type OperationContext } from '../operations/context';
 import type { Unsubscribe } from '../services/device';
 import { baseApi } from './baseApi';
+import { premiumSlice } from './premiumSlice';
 import { markClientUnsupported, sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
-const rootReducer = combineSlices(baseApi, sessionSlice, settingsSlice);
+const rootReducer = combineSlices(
+  baseApi,
+  premiumSlice,
+  sessionSlice,
+  settingsSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 

@@ -9,6 +9,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Section } from '../../components/Section';
 import { SettingsRow } from '../../components/SettingsRow';
+import { AiConsentRow } from '../premium/AiConsentRow';
+import { SubscriptionCard } from '../premium/SubscriptionCard';
 import { CurrencyRow } from './CurrencyRow';
 import { DateFormatRow, LanguageRow, NumberFormatRow } from './formatRows';
 
@@ -19,12 +21,18 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <NavigationBar title={t('settings.title')} />
       <ScreenScrollView>
+        <SubscriptionCard />
         <Section title={t('settings.groups.display')} variant="minor">
           <RowGroup>
             <CurrencyRow />
             <NumberFormatRow />
             <DateFormatRow />
             <LanguageRow />
+          </RowGroup>
+        </Section>
+        <Section title={t('settings.groups.privacy')} variant="minor">
+          <RowGroup>
+            <AiConsentRow />
           </RowGroup>
         </Section>
         <Section title={t('settings.groups.data')} variant="minor">

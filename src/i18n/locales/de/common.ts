@@ -81,6 +81,8 @@ export const common: typeof english = {
     tooManyDigits: 'Verwende höchstens {{digitCount}} Ziffern.',
   },
   errors: {
+    aiNotAllowed:
+      'Dafür brauchst du Premium und musst die KI-Verarbeitung erlauben.',
     categoryInUse:
       'Diese Kategorie wird verwendet und kann nur archiviert werden.',
     categoryIsPreset: 'Eine Standardkategorie kann nur archiviert werden.',

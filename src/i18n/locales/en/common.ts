@@ -77,6 +77,7 @@ export const common = {
     tooManyDigits: 'Use at most {{digitCount}} digits.',
   },
   errors: {
+    aiNotAllowed: 'This needs Premium and your permission for AI processing.',
     categoryInUse: 'This category is in use, so it can only be archived.',
     categoryIsPreset: 'A preset category can only be archived.',
     duplicateCategoryName: 'Another category already has this name.',

@@ -79,6 +79,7 @@ export const common: typeof english = {
     tooManyDigits: 'Usa como máximo {{digitCount}} dígitos.',
   },
   errors: {
+    aiNotAllowed: 'Esto requiere Premium y tu permiso para usar la IA.',
     categoryInUse: 'Esta categoría está en uso y solo se puede archivar.',
     categoryIsPreset: 'Una categoría predefinida solo se puede archivar.',
     duplicateCategoryName: 'Ya hay otra categoría con este nombre.',

@@ -80,6 +80,7 @@ export const common: typeof english = {
     tooManyDigits: 'Utilisez au plus {{digitCount}} chiffres.',
   },
   errors: {
+    aiNotAllowed: 'Il faut Premium et votre accord pour le traitement par IA.',
     categoryInUse: 'Cette catégorie est utilisée et ne peut qu’être archivée.',
     categoryIsPreset: 'Une catégorie prédéfinie ne peut qu’être archivée.',
     duplicateCategoryName: 'Une autre catégorie porte déjà ce nom.',
