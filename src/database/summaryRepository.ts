@@ -1,4 +1,9 @@
-import type { Summary } from '../domain/summary';
+import type { DateRange } from '../domain/calendarDate';
+import {
+  TOP_TRANSACTION_COUNT,
+  type Summary,
+  type TopTransaction,
+} from '../domain/summary';
 import type { SqlConnection } from '../services/database';
 import { upsertRows, type ColumnValues } from './sql';
 
@@ -27,4 +32,17 @@ export function upsertSummaries(
   summaries: Summary[],
 ): Promise<void> {
   return upsertRows(connection, 'summaries', COLUMNS, summaries);
+}
+
+/** Largest first. Ties have a fixed order, so that an unchanged period keeps its `inputHash`. */
+export function selectTopTransactions(
+  connection: SqlConnection,
+  { startDate, endDate }: DateRange,
+): Promise<TopTransaction[]> {
+  return connection.execute(
+    `SELECT type, converted_minor AS convertedMinor, category_id AS categoryId, date, note
+    FROM transactions WHERE date BETWEEN ? AND ? AND converted_minor IS NOT NULL
+    ORDER BY converted_minor DESC, date, id LIMIT ?`,
+    [startDate, endDate, TOP_TRANSACTION_COUNT],
+  );
 }

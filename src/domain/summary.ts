@@ -1,7 +1,10 @@
 import { z } from 'zod';
-import { calendarDateSchema } from './calendarDate';
+import { calendarDateSchema, countDaysBetween } from './calendarDate';
+import type { CashFlowTotals } from './cashFlow';
+import { groupBy } from './collections';
 import { LANGUAGES } from './language';
 import { PERIOD_TYPES, type Period } from './period';
+import type { Transaction } from './transaction';
 
 export const TOP_TRANSACTION_COUNT = 10;
 export const MAX_SUMMARY_NOTE_LENGTH = 40;
@@ -20,10 +23,50 @@ export const summarySchema = z.object({
 
 export type Summary = z.infer<typeof summarySchema>;
 
+export interface TopTransaction extends Pick<
+  Transaction,
+  'type' | 'categoryId' | 'date' | 'note'
+> {
+  convertedMinor: number;
+}
+
 export function getSummaryPeriod(summary: Summary): Period {
   return {
     periodType: summary.periodType,
     startDate: summary.periodStart,
     endDate: summary.periodEnd,
   };
+}
+
+/** Counts code points, as the server does, so that no surrogate pair is split. */
+export function truncateNote(note: string): string {
+  return [...note].slice(0, MAX_SUMMARY_NOTE_LENGTH).join('');
+}
+
+export function isSummaryOfPeriod(summary: Summary, period: Period): boolean {
+  return (
+    summary.periodType === period.periodType &&
+    summary.periodStart === period.startDate
+  );
+}
+
+/** `summaries` are sorted newest first. Keeps each period's newest, and sorts the latest period first. */
+export function listLatestSummaries(summaries: Summary[]): Summary[] {
+  const groups = groupBy(
+    summaries,
+    summary => summary.periodType + summary.periodStart,
+  );
+  return [...groups.values()]
+    .map(([newest]) => newest)
+    .sort((first, second) =>
+      countDaysBetween(first.periodEnd, second.periodEnd),
+    );
+}
+
+/** The fraction of income that was not spent; `null` unless that is positive. */
+export function getSavingsRate({
+  incomeMinor,
+  netMinor,
+}: CashFlowTotals): number | null {
+  return netMinor > 0 ? netMinor / incomeMinor : null;
 }

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { GradientHeader } from '../../components/GradientHeader';
 import { PeriodSelector } from '../../components/PeriodSelector';
 import { Screen } from '../../components/Screen';
@@ -10,6 +11,7 @@ import { getPeriod, type Period } from '../../domain/period';
 import type { TabParamList } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
+import { InsightsView } from '../insights/InsightsView';
 
 const SEGMENTS = ['charts', 'insights'] as const;
 
@@ -19,6 +21,7 @@ export function AnalyticsScreen({
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Analytics'>): ReactElement {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const today = useAppSelector(selectToday);
   const currentMonth = useMemo(() => getPeriod('month', today), [today]);
   const { segment = 'charts', period = currentMonth } = route.params ?? {};
@@ -27,9 +30,15 @@ export function AnalyticsScreen({
     navigation.setParams({ period: newPeriod });
   }
 
+  function showSummary(summaryPeriod: Period): void {
+    setPeriod(summaryPeriod);
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }
+
   return (
     <Screen>
       <ScreenScrollView
+        ref={scrollViewRef}
         header={
           <GradientHeader title={t('common.tabs.Analytics')}>
             <SegmentedControl
@@ -46,6 +55,9 @@ export function AnalyticsScreen({
         }
       >
         <PeriodSelector period={period} onChange={setPeriod} />
+        {segment === 'insights' && (
+          <InsightsView period={period} onChangePeriod={showSummary} />
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -1,11 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useSnackbar } from '../../components/overlays/SnackbarHost';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import type { EntryInput } from '../../domain/entryForm';
 import { useServices } from '../../hooks/useServices';
 import { createId } from '../../operations/createId';
 import { useAddTransactionMutation } from '../../store/transactionsApi';
+import { SmartEntryView } from '../smartEntry/SmartEntryView';
+import { useSmartEntry } from '../smartEntry/useSmartEntry';
 import { EntryForm } from './EntryForm';
 import { useEntryForm } from './useEntryForm';
 
@@ -13,28 +17,87 @@ export interface NewEntrySheetProps {
   onClose(): void;
 }
 
+const ENTRY_MODES = ['manual', 'smart'] as const;
+
+type EntryMode = (typeof ENTRY_MODES)[number];
+
 export function NewEntrySheet({ onClose }: NewEntrySheetProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const showSnackbar = useSnackbar();
   const [addTransaction] = useAddTransactionMutation();
-  const [id] = useState(createId);
+  const [id, setId] = useState(createId);
+  const [mode, setMode] = useState<EntryMode>('manual');
   const form = useEntryForm();
+  const smartEntry = useSmartEntry();
+
+  function changeMode(newMode: EntryMode): void {
+    Keyboard.dismiss();
+    setMode(newMode);
+  }
+
+  /** The sheet stays open, in `unsavedMode`, when that side still has input. */
+  function completeSave(message: string, unsavedMode: EntryMode | null): void {
+    haptics.trigger('success');
+    if (unsavedMode === 'smart') {
+      form.updateValues(form.initialValues);
+      setId(createId());
+    } else if (unsavedMode === 'manual') {
+      smartEntry.clearEntry();
+    }
+    if (unsavedMode) {
+      changeMode(unsavedMode);
+    } else {
+      onClose();
+    }
+    showSnackbar({ message });
+  }
 
   async function saveEntry(input: EntryInput): Promise<void> {
     await addTransaction({ ...input, id }).unwrap();
-    haptics.trigger('success');
-    onClose();
-    showSnackbar({ message: t(`entry.saved.${input.type}`) });
+    completeSave(
+      t(`entry.saved.${input.type}`),
+      smartEntry.isDirty ? 'smart' : null,
+    );
   }
 
-  return (
-    <Sheet title={t('common.tabs.newEntry')} isDirty={form.isDirty}>
-      <EntryForm
-        form={form}
-        submitLabel={t(`entry.save.${form.values.type}`)}
-        onSubmit={saveEntry}
+  function handleDraftsSaved(count: number): void {
+    completeSave(
+      t('smartEntry.save.done', { count }),
+      form.isDirty ? 'manual' : null,
+    );
+  }
+
+  const modeSwitch = (
+    <View style={styles.modeSwitch}>
+      <SegmentedControl
+        label={t('smartEntry.modes.label')}
+        segments={ENTRY_MODES.map(value => ({
+          value,
+          label: t(`smartEntry.modes.${value}`),
+        }))}
+        value={mode}
+        onChange={changeMode}
       />
+    </View>
+  );
+  return (
+    <Sheet
+      title={t('common.tabs.newEntry')}
+      header={modeSwitch}
+      isDirty={form.isDirty || smartEntry.isDirty}
+    >
+      {mode === 'manual' ? (
+        <EntryForm
+          form={form}
+          submitLabel={t(`entry.save.${form.values.type}`)}
+          onSubmit={saveEntry}
+        />
+      ) : (
+        <SmartEntryView entry={smartEntry} onSaved={handleDraftsSaved} />
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ modeSwitch: { maxWidth: 220 } });

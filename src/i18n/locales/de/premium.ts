@@ -93,4 +93,5 @@ export const premium: typeof english = {
     setting: 'KI-Verarbeitung erlauben',
     revoked: 'KI-Verarbeitung ist aus. Deine Berichte bleiben erhalten.',
   },
+  unlock: 'Mit Premium freischalten',
 };

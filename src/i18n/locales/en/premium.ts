@@ -89,4 +89,5 @@ export const premium = {
     setting: 'Allow AI processing',
     revoked: 'AI processing is off. Your summaries are kept.',
   },
+  unlock: 'Unlock with Premium',
 };

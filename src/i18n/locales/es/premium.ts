@@ -92,4 +92,5 @@ export const premium: typeof english = {
     setting: 'Permitir el uso de IA',
     revoked: 'El uso de IA está desactivado. Tus resúmenes se conservan.',
   },
+  unlock: 'Desbloquear con Premium',
 };

@@ -92,4 +92,5 @@ export const premium: typeof english = {
     setting: 'Autoriser le traitement par IA',
     revoked: 'Le traitement par IA est désactivé. Vos résumés sont conservés.',
   },
+  unlock: 'Débloquer avec Premium',
 };

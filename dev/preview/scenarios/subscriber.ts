@@ -1,0 +1,1 @@
+export { grantAiAccess as seedScenario } from '../../testing/grantAiAccess';

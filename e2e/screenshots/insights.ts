@@ -1,0 +1,54 @@
+import {
+  expireGracePeriod,
+  openInsights,
+  openSmartEntry,
+  parseText,
+} from '../support/premium';
+import { test } from '../support/screenshotTest';
+
+test('insights', async ({ app, t, captureScreen }) => {
+  await app.launch({ scenario: 'summaries', network: 'offline' });
+  await openInsights(app, t);
+  await app.getButton(t('insights.generate')).waitFor();
+  await captureScreen('insights-no-summary');
+  await app.pressButton(t('insights.generate'));
+  await captureScreen('insights-failure');
+  await app.setSwitches({ network: 'online', api: 'delay' });
+  await app.pressButton(t('common.retry'));
+  await captureScreen('insights-writing');
+  await app.getButton(t('insights.regenerate')).waitFor();
+  await captureScreen('insights');
+  await app.setSwitches({ api: 'normal' });
+  await openSmartEntry(app, t);
+  await parseText(app, 'Dinner 128', t);
+  await app.pressButton(t('smartEntry.save.action'));
+  await captureScreen('insights-outdated');
+});
+
+test('insights with hidden amounts', async ({ app, t, captureScreen }) => {
+  await app.launch({ scenario: 'summaries' });
+  await app.pressButton(t('dashboard.header.hideAmounts'));
+  await openInsights(app, t);
+  await app.pressButton(t('analytics.period.previous'));
+  await captureScreen('insights-hidden');
+  await app.setSwitches({ database: 'slowReads' });
+  await app.pressButton(t('analytics.period.previous'));
+  await captureScreen('insights-loading');
+});
+
+test('insights for a free user', async ({ app, t, captureScreen }) => {
+  await app.launch({ scenario: 'empty' });
+  await openInsights(app, t);
+  await captureScreen('insights-free');
+});
+
+test('insights without transactions', async ({ app, t, captureScreen }) => {
+  await app.launch({ scenario: 'subscriber' });
+  await openInsights(app, t);
+  await captureScreen('insights-empty');
+  await expireGracePeriod(app);
+  await captureScreen('insights-unverified');
+  await app.setSwitches({ database: 'failingReads' });
+  await app.pressButton(t('analytics.period.previous'));
+  await captureScreen('insights-load-failure');
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SheetBody } from '../../components/overlays/SheetBody';
+import { appendLine } from '../../domain/smartEntry';
+import { spacing } from '../../styles/tokens';
+import { DraftList, DraftListSkeleton } from './DraftList';
+import { EntryComposer } from './EntryComposer';
+import { ExamplePhrases } from './ExamplePhrases';
+import { SaveDraftsFooter } from './SaveDraftsFooter';
+import { SmartEntryNotices } from './SmartEntryNotices';
+import type { SmartEntryState } from './useSmartEntry';
+import { useVoiceRecorder } from './useVoiceRecorder';
+
+export interface SmartEntryViewProps {
+  entry: SmartEntryState;
+  onSaved(savedCount: number): void;
+}
+
+/** The body and footer of the entry sheet's Smart side. */
+export function SmartEntryView({
+  entry,
+  onSaved,
+}: SmartEntryViewProps): ReactElement {
+  const recorder = useVoiceRecorder(entry.submitRecording);
+  const { text, status, drafts } = entry;
+  const isRecording = recorder.meter !== null;
+
+  function renderResults(): ReactElement {
+    if (status.type === 'transcribing' || status.type === 'parsing') {
+      return <DraftListSkeleton step={status.type} />;
+    }
+    return drafts.length > 0 ? (
+      <DraftList state={entry} />
+    ) : (
+      <ExamplePhrases
+        onSelect={phrase => entry.changeText(appendLine(text, phrase))}
+      />
+    );
+  }
+
+  return (
+    <SheetBody
+      contentStyle={styles.content}
+      footer={
+        drafts.length > 0 &&
+        !isRecording &&
+        !entry.isBusy && (
+          <SaveDraftsFooter
+            drafts={drafts}
+            hasTextChanged={text !== entry.parsedText}
+            onSaved={onSaved}
+          />
+        )
+      }
+    >
+      <EntryComposer entry={entry} recorder={recorder} />
+      {!isRecording && (
+        <>
+          <SmartEntryNotices entry={entry} />
+          {renderResults()}
+        </>
+      )}
+    </SheetBody>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.sm } });
