@@ -1,5 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  CategoryTile,
+  CategoryTileGroup,
+  CategoryTileSkeleton,
+} from '../../components/categories/CategoryTile';
 import { useCategoryPicker } from '../../components/categories/useCategoryPicker';
 import { sortByUsage } from '../../domain/category';
 import {
@@ -10,11 +15,6 @@ import type { TransactionType } from '../../domain/transaction';
 import { useCategories } from '../../hooks/useCategories';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useListCategoriesWithUsageQuery } from '../../store/categoriesApi';
-import {
-  CategoryTile,
-  CategoryTileGroup,
-  CategoryTileSkeleton,
-} from './CategoryTile';
 import type { UpdateEntryValues } from './useEntryForm';
 
 export interface CategoryGridProps {

@@ -2,7 +2,6 @@ import type { transactions as english } from '../en/transactions';
 
 export const transactions: typeof english = {
   search: 'Notizen durchsuchen',
-  closeSearch: 'Suche schließen',
   notInTotals: 'Nicht in Summen',
   incomplete: 'Unvollständig',
   totalTooLarge: 'Summe zu groß',
@@ -13,9 +12,9 @@ export const transactions: typeof english = {
     showFewer: 'Weniger zeigen',
   },
   filters: {
-    label: '{{name}}: {{value}}',
+    typePlaceholder: 'Art',
+    datePlaceholder: 'Datum',
     allTypes: 'Alle Arten',
-    allCategories: 'Alle Kategorien',
     categories: 'Kategorien',
     categoryCount_one: '{{count, integer}} Kategorie',
     categoryCount_other: '{{count, integer}} Kategorien',

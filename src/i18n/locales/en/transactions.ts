@@ -1,6 +1,5 @@
 export const transactions = {
   search: 'Search notes',
-  closeSearch: 'Close search',
   notInTotals: 'Not in totals',
   incomplete: 'Incomplete',
   totalTooLarge: 'Too large to total',
@@ -11,9 +10,9 @@ export const transactions = {
     showFewer: 'Show fewer',
   },
   filters: {
-    label: '{{name}}: {{value}}',
+    typePlaceholder: 'All types',
+    datePlaceholder: 'Any date',
     allTypes: 'All types',
-    allCategories: 'All categories',
     categories: 'Categories',
     categoryCount_one: '{{count, integer}} category',
     categoryCount_other: '{{count, integer}} categories',

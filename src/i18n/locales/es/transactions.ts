@@ -2,7 +2,6 @@ import type { transactions as english } from '../en/transactions';
 
 export const transactions: typeof english = {
   search: 'Buscar en las notas',
-  closeSearch: 'Cerrar la búsqueda',
   notInTotals: 'Fuera de los totales',
   incomplete: 'Incompleto',
   totalTooLarge: 'Total demasiado grande',
@@ -13,9 +12,9 @@ export const transactions: typeof english = {
     showFewer: 'Ver menos',
   },
   filters: {
-    label: '{{name}}: {{value}}',
+    typePlaceholder: 'Tipo',
+    datePlaceholder: 'Fecha',
     allTypes: 'Todo tipo',
-    allCategories: 'Todas las categorías',
     categories: 'Categorías',
     categoryCount_one: '{{count, integer}} categoría',
     categoryCount_other: '{{count, integer}} categorías',

@@ -2,7 +2,6 @@ import type { transactions as english } from '../en/transactions';
 
 export const transactions: typeof english = {
   search: 'Rechercher dans les notes',
-  closeSearch: 'Fermer la recherche',
   notInTotals: 'Hors totaux',
   incomplete: 'Incomplet',
   totalTooLarge: 'Total trop élevé',
@@ -13,9 +12,9 @@ export const transactions: typeof english = {
     showFewer: 'Voir moins',
   },
   filters: {
-    label: '{{name}} : {{value}}',
+    typePlaceholder: 'Type',
+    datePlaceholder: 'Date',
     allTypes: 'Tous types',
-    allCategories: 'Toutes les catégories',
     categories: 'Catégories',
     categoryCount_one: '{{count, integer}} catégorie',
     categoryCount_other: '{{count, integer}} catégories',

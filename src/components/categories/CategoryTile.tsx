@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { CategoryBadge } from '../../components/CategoryBadge';
-import { Skeleton } from '../../components/Skeleton';
-import { Touchable, type TouchableProps } from '../../components/Touchable';
+import { AppText } from '../AppText';
+import { CategoryBadge } from '../CategoryBadge';
+import { Skeleton } from '../Skeleton';
+import { Touchable, type TouchableProps } from '../Touchable';
 import type { Category } from '../../domain/category';
 import { useServices } from '../../hooks/useServices';
 import { radii, spacing } from '../../styles/tokens';

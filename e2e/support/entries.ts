@@ -1,0 +1,41 @@
+import type { Locator } from '@playwright/test';
+import type { AppDriver } from './AppDriver';
+
+/** Opens the entry sheet, types `keys` into the focused amount, and chooses `category`. */
+export async function startEntry(
+  app: AppDriver,
+  keys: string,
+  category = 'Groceries',
+) {
+  await app.pressButton('New entry');
+  await app.waitForAnimations();
+  await app.page.keyboard.type(keys);
+  await app.selectOption(category);
+}
+
+/** Drags `row` to the left and keeps holding it. */
+export async function dragRow(row: Locator, distance: number) {
+  const { mouse } = row.page();
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  await mouse.move(x + width - 5, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width - 5 - distance, y + height / 2, { steps: 12 });
+}
+
+export async function swipeRow(row: Locator, distance = 200) {
+  await dragRow(row, distance);
+  await row.page().mouse.up();
+}
+
+/** The text of each of `rows` from top to bottom. The list recycles rows, so document order is not display order. */
+export function readRows(rows: Locator) {
+  return rows.evaluateAll(elements =>
+    elements
+      .sort(
+        (first, second) =>
+          first.getBoundingClientRect().y - second.getBoundingClientRect().y,
+      )
+      .map(element => element.innerText.replace(/\s+/g, ' ')),
+  );
+}
