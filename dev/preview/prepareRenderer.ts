@@ -13,3 +13,14 @@ Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
+
+// When a field is focused in a sheet that is still sliding in, a browser scrolls the sheet's clipping ancestors. A phone does not.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLElement && target.querySelector('[aria-modal]')) {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);

@@ -30,6 +30,10 @@ body {
 .phone :is(input, textarea) {
   outline: none;
 }
+/* A multiline input grows with its text on a phone. */
+.phone textarea {
+  field-sizing: content;
+}
 .panel {
   display: none;
 }
