@@ -17,7 +17,10 @@ export interface AmountGroup extends RateKey {
   maxAmountMinor: number;
 }
 
-export const CONVERSION_COLUMNS: ColumnValues<Conversion> = {
+/** A row does not store the display currency, which the `ledger` table holds for all. */
+export type StoredConversion = Omit<Conversion, 'displayCurrency'>;
+
+export const CONVERSION_COLUMNS: ColumnValues<StoredConversion> = {
   converted_minor: conversion => conversion.convertedMinor,
   rate_used: conversion => conversion.rateUsed,
   rate_date: conversion => conversion.rateDate,

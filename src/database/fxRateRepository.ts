@@ -1,7 +1,12 @@
 import type { CalendarDate } from '../domain/calendarDate';
 import type { FxRate } from '../domain/exchangeRate';
 import type { SqlConnection } from '../services/database';
-import { buildAssignments, insertRows, type ColumnValues } from './sql';
+import {
+  buildAssignments,
+  insertRows,
+  type ColumnValues,
+  type PageQuery,
+} from './sql';
 
 type FxRateRow = Omit<FxRate, 'isProvisional' | 'isManual'> & {
   isProvisional: number;
@@ -50,6 +55,18 @@ export async function selectNearestRates(
   return new Map(
     rows.map(({ requestedDate, ...row }) => [requestedDate, toFxRate(row)]),
   );
+}
+
+/** By pair and date, starting after `cursor`. */
+export async function selectRates(
+  connection: SqlConnection,
+  { cursor, limit }: PageQuery<FxRate>,
+): Promise<FxRate[]> {
+  const rows = await connection.execute<FxRateRow>(
+    `SELECT ${FIELDS} FROM fx_rates WHERE (base, quote, date) > (?, ?, ?) ORDER BY base, quote, date LIMIT ?`,
+    [cursor?.base ?? '', cursor?.quote ?? '', cursor?.date ?? '', limit],
+  );
+  return rows.map(toFxRate);
 }
 
 /** A server rate never replaces a manual one. */

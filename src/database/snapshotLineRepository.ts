@@ -1,6 +1,6 @@
 import type { BalancePoint } from '../domain/allocation';
 import { MAX_DATE, MIN_DATE, type DateRange } from '../domain/calendarDate';
-import type { Conversion, RateKey } from '../domain/exchangeRate';
+import type { RateKey } from '../domain/exchangeRate';
 import type { ExcludedGroup } from '../domain/exclusions';
 import { requireSafeTotal } from '../domain/money';
 import type { SnapshotLine, SnapshotLineRecord } from '../domain/snapshot';
@@ -9,10 +9,11 @@ import {
   CONVERSION_COLUMNS,
   CONVERSION_FIELDS,
   EXCLUDED_GROUP_FIELDS,
+  type StoredConversion,
 } from './conversionRepository';
 import { insertRows, type ColumnValues } from './sql';
 
-const COLUMNS: ColumnValues<SnapshotLineRecord & Conversion> = {
+const COLUMNS: ColumnValues<SnapshotLineRecord & StoredConversion> = {
   id: line => line.id,
   snapshot_id: line => line.snapshotId,
   holding_id: line => line.holdingId,
@@ -79,7 +80,7 @@ export function selectRevaluationRateKeys(
 
 export function insertLines(
   connection: SqlConnection,
-  lines: (SnapshotLineRecord & Conversion)[],
+  lines: (SnapshotLineRecord & StoredConversion)[],
 ): Promise<void> {
   return insertRows(connection, 'snapshot_lines', COLUMNS, lines);
 }

@@ -106,6 +106,13 @@ export async function selectSnapshotSummaries(
   return rows.map(row => ({ ...row, ...buildSnapshotTotals(row) }));
 }
 
+/** Oldest first, without lines or totals. */
+export function selectSnapshotRecords(
+  connection: SqlConnection,
+): Promise<SnapshotRecord[]> {
+  return connection.execute(`SELECT ${FIELDS} FROM snapshots ORDER BY date`);
+}
+
 export function upsertSnapshots(
   connection: SqlConnection,
   snapshots: SnapshotRecord[],

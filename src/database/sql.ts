@@ -7,6 +7,12 @@ const ROWS_PER_STATEMENT = 500;
 /** Maps each column name to the function that reads its value from a record. */
 export type ColumnValues<Item> = Record<string, (item: Item) => SqlValue>;
 
+/** One page of a keyset query: at most `limit` rows after `cursor`, the last row of the previous page. */
+export interface PageQuery<Row> {
+  cursor: Row | null;
+  limit: number;
+}
+
 export function createPlaceholders(count: number): string {
   return Array(count).fill('?').join(', ');
 }

@@ -4,7 +4,6 @@ import {
   MIN_DATE,
   type CalendarDate,
 } from '../domain/calendarDate';
-import type { Conversion } from '../domain/exchangeRate';
 import { foldCase } from '../domain/text';
 import type {
   Transaction,
@@ -13,14 +12,18 @@ import type {
   TransactionRecord,
 } from '../domain/transaction';
 import type { SqlConnection } from '../services/database';
-import { CONVERSION_COLUMNS, CONVERSION_FIELDS } from './conversionRepository';
+import {
+  CONVERSION_COLUMNS,
+  CONVERSION_FIELDS,
+  type StoredConversion,
+} from './conversionRepository';
 import { TEMPLATE_COLUMNS } from './seriesRepository';
 import { insertRows, type ColumnValues } from './sql';
 import { buildFilterCondition } from './transactionFilter';
 
 const NO_LIMIT = -1;
 
-const COLUMNS: ColumnValues<TransactionRecord & Conversion> = {
+const COLUMNS: ColumnValues<TransactionRecord & StoredConversion> = {
   id: transaction => transaction.id,
   date: transaction => transaction.date,
   ...TEMPLATE_COLUMNS,
@@ -98,7 +101,7 @@ export function selectOccurrences(
 
 export function insertTransactions(
   connection: SqlConnection,
-  transactions: (TransactionRecord & Conversion)[],
+  transactions: (TransactionRecord & StoredConversion)[],
 ): Promise<void> {
   return insertRows(connection, 'transactions', COLUMNS, transactions);
 }

@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { OverlayHost } from '../components/overlays/OverlayHost';
+import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
@@ -74,6 +75,7 @@ export function AppNavigator(): ReactElement {
             />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -19,3 +19,8 @@ export interface FileSystemService {
   /** Deletes the shared files, picked copies and recordings left in the cache directory. */
   clearCachedFiles(): Promise<void>;
 }
+
+/** Whether `readText` rejected because of invalid UTF-8, which TextDecoder reports as a TypeError. */
+export function isEncodingError(error: unknown): boolean {
+  return (error as Error).name === 'TypeError';
+}

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Section } from '../../components/Section';
 import { SettingsRow } from '../../components/SettingsRow';
+import { BackupRow } from '../backup/BackupRow';
 import { AiConsentRow } from '../premium/AiConsentRow';
 import { SubscriptionCard } from '../premium/SubscriptionCard';
 import { CurrencyRow } from './CurrencyRow';
@@ -42,6 +43,7 @@ export function SettingsScreen(): ReactElement {
               label={t('categories.title')}
               onPress={() => navigation.navigate('Categories')}
             />
+            <BackupRow />
           </RowGroup>
         </Section>
         <RowGroup>
