@@ -11,11 +11,15 @@ export interface ChangeTextProps extends AmountTextProps {
 /** Below this, rounding to whole units would hide most of a change, or all of it. */
 const MIN_ROUNDED_CHANGE_MINOR = 1000;
 
+export function getChangePrecision(changeMinor: number): 'exact' | 'whole' {
+  return Math.abs(changeMinor) < MIN_ROUNDED_CHANGE_MINOR ? 'exact' : 'whole';
+}
+
 /** A signed difference, colored by whether it raises net worth. */
 export function ChangeText({
   amountMinor,
   isLiability = false,
-  precision = 'whole',
+  precision = getChangePrecision(amountMinor),
   variant = 'caption',
   ...amountProps
 }: ChangeTextProps): ReactElement {
@@ -32,9 +36,7 @@ export function ChangeText({
     <AmountText
       amountMinor={amountMinor}
       sign="always"
-      precision={
-        Math.abs(amountMinor) < MIN_ROUNDED_CHANGE_MINOR ? 'exact' : precision
-      }
+      precision={precision}
       variant={variant}
       color={isFavourable ? 'positive' : 'negative'}
       {...amountProps}

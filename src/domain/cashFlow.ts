@@ -1,4 +1,4 @@
-import { getShare, sumAmounts } from './money';
+import { getChangeRatio, getShare, sumAmounts } from './money';
 import type { Period } from './period';
 import type { TransactionType } from './transaction';
 
@@ -65,4 +65,14 @@ export function buildPeriodTotals(cashFlows: CategoryCashFlow[]): PeriodTotals {
     incomeCategories: income.categories,
     expenseCategories: expenses.categories,
   };
+}
+
+/** `null` when `previous` has no expenses, or either total leaves out a transaction. */
+export function getExpenseChangeRatio(
+  previous: CashFlowTotals,
+  current: CashFlowTotals,
+): number | null {
+  return previous.excludedCount + current.excludedCount > 0
+    ? null
+    : getChangeRatio(previous.expenseMinor, current.expenseMinor);
 }

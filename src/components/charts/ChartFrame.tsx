@@ -15,6 +15,16 @@ export interface ChartFrameProps {
   children: ReactNode;
 }
 
+/** Removes a gifted-charts chart's own axes and scrolling, so that it fills the plot. */
+export const FRAMED_CHART_PROPS = {
+  hideAxesAndRules: true,
+  disableScroll: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  xAxisThickness: 0,
+  endSpacing: 0,
+};
+
 /** No tick has more digits than this, so each label is exact and differs from its neighbours. */
 const TICK_FORMAT = { precision: 'compact', significantDigits: 6 } as const;
 

@@ -2,6 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { CurveType, LineChart } from 'react-native-gifted-charts';
 import { LinearGradient, Stop } from 'react-native-svg';
 import { useTheme } from '../../styles/useTheme';
+import { FRAMED_CHART_PROPS } from './ChartFrame';
 import {
   PLOT_HEIGHT,
   PLOT_INSET,
@@ -14,10 +15,7 @@ export interface TrajectoryLineProps {
 
 /** With these, LineChart draws `maxValue` at its own top edge and zero `height` below it, where the markers expect them. */
 const ALIGNMENT_PROPS = {
-  hideAxesAndRules: true,
-  yAxisLabelWidth: 0,
-  yAxisThickness: 0,
-  xAxisThickness: 0,
+  ...FRAMED_CHART_PROPS,
   yAxisExtraHeight: 4,
   overflowBottom: 3,
 };
@@ -44,9 +42,7 @@ export function TrajectoryLine({ layout }: TrajectoryLineProps): ReactElement {
       height={PLOT_HEIGHT}
       width={layout.width}
       initialSpacing={PLOT_INSET}
-      endSpacing={0}
       spacing={layout.pointSpacing}
-      disableScroll
       hideDataPoints
       curved
       // A cubic curve overshoots its points.

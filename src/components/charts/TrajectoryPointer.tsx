@@ -77,9 +77,13 @@ export function TrajectoryPointer({
     setSelectedDate(findNearestPoint(points, x).date);
   }
 
+  function hidePointer(): void {
+    setSelectedDate(null);
+  }
+
   function togglePointer({ x }: { x: number }): void {
     if (selectedPoint && Math.abs(selectedPoint.x - x) < TAP_DISMISS_DISTANCE) {
-      setSelectedDate(null);
+      hidePointer();
     } else {
       setSelectedDate(findNearestPoint(points, x, TAP_SNAPSHOT_BIAS).date);
     }
@@ -90,24 +94,24 @@ export function TrajectoryPointer({
     setSelectedDate((points[pointIndex + step] ?? point).date);
   }
 
-  const dragConfig = {
-    disableReanimated: true,
-    onActivate: movePointer,
-    onUpdate: movePointer,
-    onDeactivate: () => setSelectedDate(null),
-  };
   const gesture = useCompetingGestures(
     usePanGesture({
-      ...dragConfig,
+      runOnJS: true,
+      onActivate: movePointer,
+      onUpdate: movePointer,
+      onDeactivate: hidePointer,
       activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
       failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     }),
     usePanGesture({
-      ...dragConfig,
+      runOnJS: true,
+      onActivate: movePointer,
+      onUpdate: movePointer,
+      onDeactivate: hidePointer,
       activateAfterLongPress: LONG_PRESS_DURATION_MS,
     }),
     useTapGesture({
-      disableReanimated: true,
+      runOnJS: true,
       maxDistance: DRAG_THRESHOLD,
       onActivate: togglePointer,
     }),

@@ -12,6 +12,7 @@ import type { TabParamList } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
 import { InsightsView } from '../insights/InsightsView';
+import { ChartsView } from './ChartsView';
 
 const SEGMENTS = ['charts', 'insights'] as const;
 
@@ -55,7 +56,9 @@ export function AnalyticsScreen({
         }
       >
         <PeriodSelector period={period} onChange={setPeriod} />
-        {segment === 'insights' && (
+        {segment === 'charts' ? (
+          <ChartsView period={period} />
+        ) : (
           <InsightsView period={period} onChangePeriod={showSummary} />
         )}
       </ScreenScrollView>

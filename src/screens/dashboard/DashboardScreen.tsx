@@ -1,20 +1,42 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { GradientHeader } from '../../components/GradientHeader';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { EmptyDashboard } from './EmptyDashboard';
+import type { ChartRange } from '../../domain/chartRange';
+import { useGetDashboardOverviewQuery } from '../../store/overviewsApi';
+import { DashboardContent } from './DashboardContent';
+import { DashboardHeader } from './DashboardHeader';
+import { DashboardSkeleton, HeadlineSkeleton } from './DashboardSkeleton';
+import { Headline } from './Headline';
 
 export function DashboardScreen(): ReactElement {
-  const { t } = useTranslation();
+  const query = useGetDashboardOverviewQuery();
+  const [range, setRange] = useState<ChartRange>('half');
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useScrollToTop(scrollViewRef);
+
+  const headline = query.data ? (
+    <Headline overview={query.data} range={range} />
+  ) : (
+    <HeadlineSkeleton />
+  );
   return (
     <Screen>
       <ScreenScrollView
-        header={
-          <GradientHeader title={t('dashboard.empty.heading')} overlap={46} />
-        }
+        ref={scrollViewRef}
+        header={<DashboardHeader>{!query.isError && headline}</DashboardHeader>}
       >
-        <EmptyDashboard />
+        <QueryBoundary query={query} skeleton={<DashboardSkeleton />}>
+          {overview => (
+            <DashboardContent
+              overview={overview}
+              range={range}
+              onChangeRange={setRange}
+            />
+          )}
+        </QueryBoundary>
       </ScreenScrollView>
     </Screen>
   );

@@ -10,10 +10,12 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { PrivacyNote } from '../../components/PrivacyNote';
+import { useEntrySheet } from '../entry/useEntrySheet';
 
 export function EmptyDashboard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { openNewEntry } = useEntrySheet();
   return (
     <>
       <Card>
@@ -26,6 +28,11 @@ export function EmptyDashboard(): ReactElement {
           <Button
             label={t('dashboard.empty.addSnapshot')}
             onPress={() => navigation.navigate('SnapshotEditor')}
+          />
+          <Button
+            variant="secondary"
+            label={t('common.addTransaction')}
+            onPress={openNewEntry}
           />
         </EmptyState>
       </Card>

@@ -72,7 +72,7 @@ export const dashboard: typeof english = {
     title: 'Lo que tienes y debes',
     update: 'Actualizar',
     assets: 'Activos el {{date}}',
-    liabilities: 'Pasivos el {{date}}',
+    liabilities: 'Deudas el {{date}}',
   },
   insights: {
     title: '{{month}} en pocas palabras',

@@ -72,7 +72,7 @@ export const dashboard: typeof english = {
     title: 'Avoirs et dettes',
     update: 'Actualiser',
     assets: 'Actifs au {{date}}',
-    liabilities: 'Passifs au {{date}}',
+    liabilities: 'Dettes au {{date}}',
   },
   insights: {
     title: '{{month}} en quelques mots',

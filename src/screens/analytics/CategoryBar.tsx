@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AmountText } from '../../components/AmountText';
+import { AppText } from '../../components/AppText';
+import { CategoryBadge } from '../../components/CategoryBadge';
+import type { CategorySegment } from '../../components/charts/useCategorySegments';
+import { Tag } from '../../components/Tag';
+import { Touchable } from '../../components/Touchable';
+import type { CategoryTotal } from '../../domain/cashFlow';
+import { radii, spacing } from '../../styles/tokens';
+
+export interface CategoryBarProps {
+  segment: CategoryTotal & CategorySegment;
+  /** The bar's length, from 0 to 1. */
+  fraction: number;
+  onPress(): void;
+}
+
+export function CategoryBar({
+  segment: { category, fill, shareText, totalMinor, excludedCount },
+  fraction,
+  onPress,
+}: CategoryBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      accessibilityHint={t('analytics.spending.showTransactions')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <CategoryBadge category={category} size={36} />
+      <View style={styles.content}>
+        <View style={styles.figures}>
+          <View style={styles.label}>
+            <AppText weight="medium" numberOfLines={2} style={styles.name}>
+              {category.displayName}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {shareText}
+            </AppText>
+            {excludedCount > 0 && (
+              <Tag tone="warning" label={t('dashboard.incomplete')} />
+            )}
+          </View>
+          <View style={styles.amount}>
+            <AmountText amountMinor={totalMinor} />
+          </View>
+        </View>
+        <View
+          style={[
+            styles.bar,
+            { width: `${fraction * 100}%`, backgroundColor: fill },
+          ]}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+const BAR_HEIGHT = 6;
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 7,
+  },
+  content: { flex: 1, gap: spacing.xxs },
+  figures: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  label: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
+  name: { flexShrink: 1 },
+  amount: { maxWidth: '50%' },
+  bar: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: radii.round },
+});

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AmountText } from '../../components/AmountText';
+import { AppText } from '../../components/AppText';
+import { CategoryBadge } from '../../components/CategoryBadge';
+import { ChangeText } from '../../components/ChangeText';
+import { useCategorySegments } from '../../components/charts/useCategorySegments';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Tag } from '../../components/Tag';
+import type { KindAllocation } from '../../domain/allocation';
+import { radii, spacing } from '../../styles/tokens';
+
+export interface AllocationCardProps {
+  title: string;
+  allocation: KindAllocation;
+  isLiability: boolean;
+}
+
+export function AllocationCard({
+  title,
+  allocation,
+  isLiability,
+}: AllocationCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const segments = useCategorySegments(allocation.categories);
+
+  const header = (
+    <View style={styles.header}>
+      <View accessible style={styles.titleRow}>
+        <AppText variant="caption" color="textSecondary" style={styles.title}>
+          {title}
+        </AppText>
+        <View style={styles.total}>
+          <AmountText amountMinor={allocation.totalMinor} precision="whole" />
+        </View>
+      </View>
+      <View style={styles.bar}>
+        {segments
+          .filter(({ share }) => share > 0)
+          .map(({ categoryId, share, fill }) => (
+            <View
+              key={categoryId}
+              style={[
+                styles.segment,
+                { flexGrow: share, backgroundColor: fill },
+              ]}
+            />
+          ))}
+      </View>
+    </View>
+  );
+
+  return (
+    <RowGroup header={header}>
+      {segments.map(({ categoryId, category, changeMinor, ...segment }) => (
+        <ListRow
+          key={categoryId}
+          leading={<CategoryBadge category={category} />}
+          title={category.displayName}
+          subtitle={segment.shareText}
+          tags={
+            segment.excludedCount > 0 && (
+              <Tag tone="warning" label={t('dashboard.incomplete')} />
+            )
+          }
+          trailing={
+            <>
+              <AmountText amountMinor={segment.totalMinor} precision="whole" />
+              {changeMinor !== null && (
+                <ChangeText
+                  amountMinor={changeMinor}
+                  isLiability={isLiability}
+                />
+              )}
+            </>
+          }
+          onPress={() => navigation.navigate('CategoryDetail', { categoryId })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingTop: 14, paddingBottom: 6 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  total: { maxWidth: '60%' },
+  bar: { flexDirection: 'row', gap: 3 },
+  segment: { width: 4, height: 10, flexShrink: 1, borderRadius: radii.round },
+});

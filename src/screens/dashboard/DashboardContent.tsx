@@ -1,0 +1,70 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TrajectoryChart } from '../../components/charts/TrajectoryChart';
+import { ExclusionBanner } from '../../components/rates/ExclusionBanner';
+import { getEarlierDate } from '../../domain/calendarDate';
+import type { ChartRange } from '../../domain/chartRange';
+import type { DashboardOverview } from '../../operations/overviews';
+import { AllocationSection } from './AllocationSection';
+import { EmptyDashboard } from './EmptyDashboard';
+import { InsightsTeaser } from './InsightsTeaser';
+import { MonthSection } from './MonthSection';
+import { RecentSection } from './RecentSection';
+import { SnapshotPrompt } from './SnapshotPrompt';
+
+export interface DashboardContentProps {
+  overview: DashboardOverview;
+  range: ChartRange;
+  onChangeRange(range: ChartRange): void;
+}
+
+export function DashboardContent({
+  overview,
+  range,
+  onChangeRange,
+}: DashboardContentProps): ReactElement {
+  const { t } = useTranslation();
+  const { netWorth, allocation, month, recentTransactions } = overview;
+  const { snapshots, points } = overview.trajectory;
+  const incompleteDates = useMemo(
+    () =>
+      snapshots
+        .filter(snapshot => snapshot.isIncomplete)
+        .map(snapshot => snapshot.date),
+    [snapshots],
+  );
+
+  if (!netWorth && recentTransactions.length === 0) {
+    return <EmptyDashboard />;
+  }
+  // No total on this screen includes an earlier transaction.
+  const startDate = getEarlierDate(
+    month.startDate,
+    snapshots.at(0)?.date ?? month.startDate,
+  );
+  return (
+    <>
+      {netWorth && (
+        <TrajectoryChart
+          title={t('dashboard.chart.title')}
+          pointTypeLabels={{
+            snapshot: t('dashboard.chart.snapshot'),
+            estimate: t('dashboard.chart.estimate'),
+          }}
+          points={points}
+          incompleteDates={incompleteDates}
+          range={range}
+          onChangeRange={onChangeRange}
+        />
+      )}
+      <SnapshotPrompt netWorth={netWorth} />
+      <ExclusionBanner scope={{ snapshots: {}, transactions: { startDate } }} />
+      <MonthSection month={month} totals={overview.monthTotals} />
+      {netWorth && allocation && (
+        <AllocationSection netWorth={netWorth} allocation={allocation} />
+      )}
+      <InsightsTeaser month={month} />
+      <RecentSection transactions={recentTransactions} />
+    </>
+  );
+}

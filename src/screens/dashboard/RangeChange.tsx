@@ -1,0 +1,83 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Flag from 'lucide-react-native/icons/flag';
+import MoveRight from 'lucide-react-native/icons/move-right';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { getChangePrecision } from '../../components/ChangeText';
+import { Pill, type PillProps } from '../../components/Pill';
+import { selectRangePoints, type ChartRange } from '../../domain/chartRange';
+import { getChangeRatio } from '../../domain/money';
+import type { NetWorth, TrajectoryPoint } from '../../domain/netWorth';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useGetNetWorthOnDateQuery } from '../../store/netWorthApi';
+import { spacing } from '../../styles/tokens';
+
+export interface RangeChangeProps {
+  netWorth: NetWorth;
+  points: TrajectoryPoint[];
+  range: ChartRange;
+}
+
+export function RangeChange({
+  netWorth,
+  points,
+  range,
+}: RangeChangeProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, formatDate, formatPercent } = useFormatter();
+  const [start] = selectRangePoints(points, range);
+  const startExcludedCount =
+    useGetNetWorthOnDateQuery(start.date).data?.excludedCount ?? 0;
+
+  function describeChange(): Pick<PillProps, 'icon' | 'label'> {
+    if (netWorth.excludedCount + startExcludedCount > 0) {
+      return { icon: CircleAlert, label: t('dashboard.incomplete') };
+    }
+    if (points.length === 1) {
+      return { icon: Flag, label: t('dashboard.netWorth.firstSnapshot') };
+    }
+    const changeMinor = netWorth.netWorthMinor - start.netWorthMinor;
+    if (changeMinor === 0) {
+      return { icon: MoveRight, label: t('common.noChange') };
+    }
+    const amount = formatAmount(changeMinor, {
+      sign: 'always',
+      precision: getChangePrecision(changeMinor),
+    });
+    const ratio = getChangeRatio(start.netWorthMinor, netWorth.netWorthMinor);
+    return {
+      icon: changeMinor > 0 ? TrendingUp : TrendingDown,
+      label:
+        ratio === null
+          ? amount
+          : `${amount} · ${formatPercent(Math.abs(ratio))}`,
+    };
+  }
+
+  return (
+    <View testID="range-change" accessible style={styles.row}>
+      <Pill variant="header" {...describeChange()} />
+      {points.length > 1 && (
+        <AppText variant="caption" color="onHeaderSecondary">
+          {start === points[0]
+            ? t('dashboard.netWorth.since', { date: formatDate(start.date) })
+            : t(`dashboard.ranges.${range}.name`)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    rowGap: spacing.xxs,
+  },
+});
