@@ -1,4 +1,3 @@
-import { selectCategories } from '../../database/categoryRepository';
 import {
   selectDatedLines,
   selectExportCounts,
@@ -14,13 +13,12 @@ import {
   type RecordType,
 } from '../../domain/csv/exportFormat';
 import type { Language } from '../../domain/language';
-import { requireRecord } from '../../domain/ledgerError';
 import type { Transaction } from '../../domain/transaction';
-import { getCategoryName } from '../../i18n/names';
 import type { SqlConnection } from '../../services/database';
 import { getCurrentDate, type OperationContext } from '../context';
 import type { ProgressListener } from '../progress';
 import { readPages } from './batches';
+import { loadCategoryMatcher } from './loadCategoryMatcher';
 
 export interface ExportRequest {
   recordType: RecordType;
@@ -34,14 +32,8 @@ async function serializeRecords(
   { recordType, language, onProgress }: ExportRequest,
 ): Promise<string> {
   const { lineCount, transactionCount } = await selectExportCounts(connection);
-  const categories = await selectCategories(connection);
-  const names = new Map(
-    categories.map(category => [
-      category.id,
-      getCategoryName(category, language),
-    ]),
-  );
-  const getName = (id: string): string => requireRecord(names.get(id), id);
+  const matcher = await loadCategoryMatcher(connection, language);
+  const getName = (id: string): string => matcher.getById(id).name;
   const chunks: string[] = [];
 
   if (recordType === 'snapshots') {

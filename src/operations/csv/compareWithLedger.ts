@@ -1,0 +1,99 @@
+import {
+  selectDatedLines,
+  type PositionedLine,
+} from '../../database/csvRepository';
+import { selectTransactions } from '../../database/transactionRepository';
+import type { CategoryMatcher } from '../../domain/csv/categoryMatcher';
+import {
+  createDuplicateIndex,
+  type ComparableEntry,
+} from '../../domain/csv/duplicates';
+import type { RecordType } from '../../domain/csv/exportFormat';
+import type { ImportEntry } from '../../domain/csv/importEntries';
+import {
+  buildImportPlan,
+  compareSnapshots,
+  getDateRange,
+  type Comparison,
+  type ImportPlan,
+} from '../../domain/csv/importPlan';
+import type { RowProblem } from '../../domain/csv/importProblems';
+import type { Transaction } from '../../domain/transaction';
+import type { SqlConnection } from '../../services/database';
+import { mapInBatches, readPages } from './batches';
+
+interface ParsedFile {
+  recordType: RecordType;
+  entries: ImportEntry[];
+  problems: RowProblem[];
+}
+
+async function compareTransactions(
+  connection: SqlConnection,
+  matcher: CategoryMatcher,
+  entries: ImportEntry[],
+): Promise<Comparison> {
+  const index = createDuplicateIndex();
+  const dateRange = getDateRange(entries);
+  await readPages<Transaction>(
+    page => selectTransactions(connection, dateRange, page),
+    transactions =>
+      transactions.forEach(
+        ({ date, categoryId, note, amountMinor, currency }) =>
+          index.addRecord({
+            date,
+            category: matcher.getById(categoryId),
+            label: '',
+            note,
+            amountMinor,
+            currency,
+          }),
+      ),
+  );
+  const duplicateFlags = await mapInBatches(entries, index.claimRecord);
+  const newEntries = entries.filter(
+    (_, entryIndex) => !duplicateFlags[entryIndex],
+  );
+  return {
+    entries: newEntries,
+    duplicateCount: entries.length - newEntries.length,
+    conflictCount: 0,
+    incompleteCount: 0,
+  };
+}
+
+async function loadStoredLines(
+  connection: SqlConnection,
+  matcher: CategoryMatcher,
+): Promise<ComparableEntry[]> {
+  const storedLines: ComparableEntry[] = [];
+  await readPages<PositionedLine>(
+    page => selectDatedLines(connection, page),
+    lines =>
+      lines.forEach(line =>
+        storedLines.push({
+          ...line,
+          category: matcher.getById(line.categoryId),
+          note: line.note ?? '',
+        }),
+      ),
+  );
+  return storedLines;
+}
+
+/** Plans the import of those entries that the ledger does not hold yet. */
+export async function compareWithLedger(
+  connection: SqlConnection,
+  matcher: CategoryMatcher,
+  { recordType, entries, problems }: ParsedFile,
+): Promise<ImportPlan> {
+  const comparison =
+    recordType === 'snapshots'
+      ? compareSnapshots(
+          entries,
+          problems,
+          await loadStoredLines(connection, matcher),
+        )
+      : await compareTransactions(connection, matcher, entries);
+  return buildImportPlan(recordType, comparison, problems);
+}
