@@ -8,6 +8,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
+import { CsvImportScreen } from '../screens/csvImport/CsvImportScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
 import { SubscriptionSuccessScreen } from '../screens/premium/SubscriptionSuccessScreen';
@@ -76,6 +77,7 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="CsvImport" component={CsvImportScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
+import Share from 'lucide-react-native/icons/share';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +12,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Section } from '../../components/Section';
 import { SettingsRow } from '../../components/SettingsRow';
 import { BackupRow } from '../backup/BackupRow';
+import { useCsvExport } from '../csvExport/useCsvExport';
 import { AiConsentRow } from '../premium/AiConsentRow';
 import { SubscriptionCard } from '../premium/SubscriptionCard';
 import { CurrencyRow } from './CurrencyRow';
@@ -18,6 +21,7 @@ import { DateFormatRow, LanguageRow, NumberFormatRow } from './formatRows';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openCsvExport = useCsvExport();
   return (
     <Screen>
       <NavigationBar title={t('settings.title')} />
@@ -42,6 +46,16 @@ export function SettingsScreen(): ReactElement {
               icon={Tags}
               label={t('categories.title')}
               onPress={() => navigation.navigate('Categories')}
+            />
+            <SettingsRow
+              icon={Share}
+              label={t('csvExport.title')}
+              onPress={openCsvExport}
+            />
+            <SettingsRow
+              icon={Download}
+              label={t('csvImport.introduction.title')}
+              onPress={() => navigation.navigate('CsvImport')}
             />
             <BackupRow />
           </RowGroup>
