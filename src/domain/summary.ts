@@ -40,7 +40,7 @@ export function getSummaryPeriod(summary: Summary): Period {
 
 /** Counts code points, as the server does, so that no surrogate pair is split. */
 export function truncateNote(note: string): string {
-  return [...note].slice(0, MAX_SUMMARY_NOTE_LENGTH).join('');
+  return [...note].slice(0, MAX_SUMMARY_NOTE_LENGTH).join('').trimEnd();
 }
 
 export function isSummaryOfPeriod(summary: Summary, period: Period): boolean {

@@ -5,14 +5,12 @@ import { AppText } from '../../components/AppText';
 import { useShowOverlay } from '../../components/overlays/OverlayHost';
 import { useSnackbar } from '../../components/overlays/SnackbarHost';
 import { Section } from '../../components/Section';
-import { Skeleton } from '../../components/Skeleton';
 import { removeDuplicates } from '../../domain/collections';
 import type { Draft } from '../../domain/smartEntry';
 import { LocaleProvider } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
 import { selectSettings } from '../../store/settingsSlice';
-import { radii, sizes } from '../../styles/tokens';
 import { EntryNotices } from '../entry/EntryNotices';
 import { DraftRow } from './DraftRow';
 import { DraftSheet } from './DraftSheet';
@@ -20,10 +18,6 @@ import type { DraftsState } from './useDrafts';
 
 export interface DraftListProps {
   state: DraftsState;
-}
-
-export interface DraftListSkeletonProps {
-  step: 'transcribing' | 'parsing';
 }
 
 /** The height of Save all and the note above it. */
@@ -101,26 +95,6 @@ export function DraftList({
             isOccurrence={false}
           />
         ))}
-      </View>
-    </Section>
-  );
-}
-
-export function DraftListSkeleton({
-  step,
-}: DraftListSkeletonProps): ReactElement {
-  const { t } = useTranslation();
-  const label = t(`smartEntry.progress.${step}`);
-  return (
-    <Section title={label}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        style={styles.list}
-      >
-        <Skeleton height={sizes.listRow} radius={radii.card} />
-        <Skeleton height={sizes.listRow} radius={radii.card} />
       </View>
     </Section>
   );

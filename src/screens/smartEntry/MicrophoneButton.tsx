@@ -26,6 +26,7 @@ interface MicrophoneBadgeProps {
 }
 
 const RECORDING_SIZE = 88;
+const RING_WIDTH = 11;
 
 function MicrophoneBadge({
   isRecording,
@@ -58,7 +59,7 @@ export function MicrophoneButton({
   const { t } = useTranslation();
   const { hasAiAccess, requestAiAccess } = useAiGuard();
   const isScreenReaderEnabled = useScreenReader();
-  const hold = useHoldGesture(recorder);
+  const hold = useHoldGesture(recorder, RECORDING_SIZE / 2 + RING_WIDTH * 2);
   const isRecording = recorder.meter !== null;
   const isCancelling = isRecording && hold.isCancelling;
   const label = t(`smartEntry.voice.${isRecording ? 'stop' : 'record'}`);
@@ -117,7 +118,7 @@ const useStyles = createThemedStyles(({ categoryColors }) => ({
   // The icon is replaced during the hold, so it must not be the target of the touch.
   badge: { pointerEvents: 'none' },
   ring: {
-    padding: 11,
+    padding: RING_WIDTH,
     borderRadius: radii.round,
     backgroundColor: categoryColors.green.tint,
   },

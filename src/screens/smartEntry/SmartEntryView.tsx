@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { SheetBody } from '../../components/overlays/SheetBody';
+import { Section } from '../../components/Section';
 import { appendLine } from '../../domain/smartEntry';
 import { spacing } from '../../styles/tokens';
-import { DraftList, DraftListSkeleton } from './DraftList';
+import { DraftList } from './DraftList';
 import { EntryComposer } from './EntryComposer';
 import { ExamplePhrases } from './ExamplePhrases';
 import { SaveDraftsFooter } from './SaveDraftsFooter';
@@ -21,13 +24,18 @@ export function SmartEntryView({
   entry,
   onSaved,
 }: SmartEntryViewProps): ReactElement {
+  const { t } = useTranslation();
   const recorder = useVoiceRecorder(entry.submitRecording);
   const { text, status, drafts } = entry;
   const isRecording = recorder.meter !== null;
 
   function renderResults(): ReactElement {
     if (status.type === 'transcribing' || status.type === 'parsing') {
-      return <DraftListSkeleton step={status.type} />;
+      return (
+        <Section title={t(`smartEntry.progress.${status.type}`)}>
+          <ListSkeleton rowCount={2} />
+        </Section>
+      );
     }
     return drafts.length > 0 ? (
       <DraftList state={entry} />

@@ -15,8 +15,14 @@ interface ScreenPosition {
 
 const CANCEL_DISTANCE = 90;
 
-/** Records from touch to release. Positions are absolute, because the button moves when recording starts. */
-export function useHoldGesture(recorder: VoiceRecorder): HoldGesture {
+/**
+ * Records from touch to release. The button moves and grows to `buttonRadius` when recording starts,
+ * so a release cancels only when it is far from both the first touch and the button.
+ */
+export function useHoldGesture(
+  recorder: VoiceRecorder,
+  buttonRadius: number,
+): HoldGesture {
   const originRef = useRef<ScreenPosition>({ absoluteX: 0, absoluteY: 0 });
   const distanceRef = useRef(0);
   const [isCancelling, setIsCancelling] = useState(false);
@@ -34,10 +40,16 @@ export function useHoldGesture(recorder: VoiceRecorder): HoldGesture {
       originRef.current = { absoluteX, absoluteY };
       recorder.startRecording();
     },
-    onUpdate({ absoluteX, absoluteY }) {
+    onUpdate({ absoluteX, absoluteY, x, y }) {
       const origin = originRef.current;
       updateDistance(
-        Math.hypot(absoluteX - origin.absoluteX, absoluteY - origin.absoluteY),
+        Math.min(
+          Math.hypot(
+            absoluteX - origin.absoluteX,
+            absoluteY - origin.absoluteY,
+          ),
+          Math.hypot(x - buttonRadius, y - buttonRadius),
+        ),
       );
     },
     onFinalize() {
