@@ -1,6 +1,7 @@
 import axios, {
   AxiosError,
   type AxiosAdapter,
+  type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
 import type { Switches } from './switches';
@@ -8,19 +9,13 @@ import { waitFor } from './waitFor';
 
 const DELAY_MS = 3000;
 
-function createResponseError(
+function createErrorResponse(
   config: InternalAxiosRequestConfig,
   status: number,
   code: string,
-): AxiosError {
+): AxiosResponse {
   const data = { code, message: `Simulated HTTP ${status}` };
-  return new AxiosError(
-    data.message,
-    AxiosError.ERR_BAD_RESPONSE,
-    config,
-    null,
-    { status, statusText: '', headers: {}, data, config },
-  );
+  return { status, statusText: '', headers: {}, data, config };
 }
 
 /** Sends requests to the real server, unless a switch makes them fail. */
@@ -32,13 +27,13 @@ export function createFaultAdapter(switches: Switches): AxiosAdapter {
     }
     switch (switches.api) {
       case '426':
-        throw createResponseError(config, 426, 'unsupported_client');
+        return createErrorResponse(config, 426, 'unsupported_client');
       case '500':
-        throw createResponseError(config, 500, 'internal_error');
+        return createErrorResponse(config, 500, 'internal_error');
       case 'timeout':
         throw new AxiosError(
           'Simulated timeout',
-          AxiosError.ECONNABORTED,
+          AxiosError.ETIMEDOUT,
           config,
         );
       case 'delay':
