@@ -40,7 +40,7 @@ impl Application {
     /// Migrates the database, stores the `seed_observations` that it lacks, and binds the port.
     pub async fn build(
         config: Config,
-        seed_observations: Vec<Observation>,
+        seed_observations: impl IntoIterator<Item = Observation> + Send + 'static,
     ) -> anyhow::Result<Self> {
         let ai_service = Data::new(AiService::new(config.ai)?);
         let mailer = config.mail.map(Mailer::new).transpose()?;

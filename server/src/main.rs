@@ -17,14 +17,16 @@ async fn main() -> anyhow::Result<()> {
     let log_filter = EnvFilter::builder()
         .with_default_directive(LevelFilter::INFO.into())
         .from_env()
-        .context("RUST_LOG is invalid")?;
+        .context("RUST_LOG is invalid")?
+        // lofty logs fragments of the uploads that it parses.
+        .add_directive("lofty=off".parse()?);
     tracing_subscriber::fmt()
         .with_env_filter(log_filter)
         .with_ansi(stdout().is_terminal())
         .init();
 
     let config = Config::from_variables(std::env::vars())?;
-    let application = Application::build(config, read_bundled_observations()?).await?;
+    let application = Application::build(config, read_bundled_observations()).await?;
     tracing::info!("listening on http://{}", application.address);
     application.run_until_stopped().await
 }

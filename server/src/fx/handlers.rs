@@ -17,8 +17,8 @@ use crate::error::{ApiError, ErrorResponse};
 use crate::request::{deserialize_date, parse_query};
 
 const MAX_HISTORY_DAYS: i64 = 11_000;
-/// A body is at most 8 KB.
-const MAX_CACHED_BODY_COUNT: u64 = 500;
+/// Two dates for every base currency. A body is at most 8 KB.
+const MAX_CACHED_BODY_COUNT: u64 = 320;
 
 /// Serialized `/fx` responses. The key includes the replica's `last_id`, so none is ever stale.
 pub struct RatesBodyCache(Cache<(RatesQuery, i64), Bytes>);

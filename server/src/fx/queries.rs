@@ -6,7 +6,7 @@ use super::Observation;
 use crate::schema::{fx_feed_cursor, fx_rates, fx_withheld_rates};
 
 /// Bounds the memory that libpq needs for one result.
-const PAGE_ROW_COUNT: i64 = 10_000;
+const PAGE_ROW_COUNT: i64 = 2_000;
 
 #[derive(Queryable, Insertable)]
 #[diesel(table_name = fx_rates, table_name = fx_withheld_rates)]

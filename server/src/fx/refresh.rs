@@ -16,7 +16,7 @@ const BACKFILL_PERIOD: Months = Months::new(120);
 /// Requested again on each refresh, for observations that are published late.
 const OVERLAP_PERIOD: Days = Days::new(30);
 /// The feed answers 422 to very long ranges.
-const DAYS_PER_REQUEST: u64 = 90;
+const DAYS_PER_REQUEST: u64 = 60;
 /// Longer than any run of bank holidays.
 const MAX_FEED_AGE_DAYS: i64 = 7;
 

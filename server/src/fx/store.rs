@@ -29,14 +29,17 @@ impl RateStore {
     /// Loads the stored rates, after storing the `seed_observations` that the database lacks.
     pub async fn open(
         database: Database,
-        mut seed_observations: Vec<Observation>,
+        seed_observations: impl IntoIterator<Item = Observation> + Send + 'static,
     ) -> anyhow::Result<Self> {
         let replica = Arc::default();
         let store = Self { database, replica };
         store
             .run_write(move |connection, table| {
-                seed_observations.retain(|seed| !table.contains(seed.currency, seed.date));
-                queries::insert_rates(connection, &seed_observations)
+                let missing_observations: Vec<_> = seed_observations
+                    .into_iter()
+                    .filter(|seed| !table.contains(seed.currency, seed.date))
+                    .collect();
+                queries::insert_rates(connection, &missing_observations)
             })
             .await?;
         Ok(store)

@@ -9,7 +9,7 @@ fn create_table(rows: &[(&str, &str, &str)]) -> RateTable {
 }
 
 fn load_bundled_table() -> RateTable {
-    read_bundled_observations().unwrap().into_iter().collect()
+    read_bundled_observations().collect()
 }
 
 /// Returns the rate, its date and its status as one line, or "omitted".
