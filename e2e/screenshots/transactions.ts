@@ -1,9 +1,8 @@
-import { dragRow } from '../support/entries';
+import { dragRow, openTransactions } from '../support/entries';
 import { expect, test } from '../support/screenshotTest';
 
-async function openList(app, t, options) {
-  await app.launch(options);
-  await app.selectTab(t('common.tabs.Transactions'));
+function openList(app, t, options) {
+  return openTransactions(app, options, t('common.tabs.Transactions'));
 }
 
 test('transactions list', async ({ app, page, t, captureScreen }) => {

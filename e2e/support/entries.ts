@@ -39,3 +39,13 @@ export function readRows(rows: Locator) {
       .map(element => element.innerText.replace(/\s+/g, ' ')),
   );
 }
+
+/** Launches the app, by default with the `transactions` scenario, and opens the Transactions tab. */
+export async function openTransactions(
+  app: AppDriver,
+  options: Parameters<AppDriver['launch']>[0] = {},
+  tabName = 'Transactions',
+) {
+  await app.launch({ scenario: 'transactions', ...options });
+  await app.selectTab(tabName);
+}

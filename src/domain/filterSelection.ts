@@ -50,6 +50,14 @@ export function resolveDateRange(
   return { startDate, endDate };
 }
 
+export function isWholePeriod(
+  { startDate, endDate }: DateRange,
+  periodType: PeriodType,
+): boolean {
+  const period = getPeriod(periodType, startDate);
+  return period.startDate === startDate && period.endDate === endDate;
+}
+
 export function toTransactionFilter(
   { type, categoryIds, dates, searchText }: FilterSelection,
   today: CalendarDate,

@@ -1,8 +1,10 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { AppText } from '../AppText';
 import { CategoryBadge } from '../CategoryBadge';
+import { IconBadge } from '../IconBadge';
 import { Skeleton } from '../Skeleton';
 import { Touchable, type TouchableProps } from '../Touchable';
 import type { Category } from '../../domain/category';
@@ -10,29 +12,34 @@ import { useServices } from '../../hooks/useServices';
 import { radii, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../styles/useTheme';
 
-export interface CategoryTileProps extends Pick<
-  TouchableProps,
-  'role' | 'aria-label'
-> {
-  category: Pick<Category, 'icon' | 'color' | 'archived'>;
+interface TileProps extends Pick<TouchableProps, 'role' | 'aria-label'> {
+  badge: ReactElement;
   label: string;
+  caption?: string;
   isSelected?: boolean;
   onPress(): void;
+}
+
+export interface CategoryTileProps extends Omit<
+  TileProps,
+  'badge' | 'caption'
+> {
+  category: Category;
 }
 
 const BADGE_SIZE = 46;
 /** A longer label would shrink until it is unreadable, so it wraps instead. */
 const MAX_SINGLE_LINE_LENGTH = 15;
 
-export function CategoryTile({
-  category,
+function Tile({
+  badge,
   label,
+  caption,
   isSelected,
   onPress,
   ...accessibilityProps
-}: CategoryTileProps): ReactElement {
+}: TileProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
   const { haptics } = useServices();
   const isSingleLine = label.length <= MAX_SINGLE_LINE_LENGTH;
   return (
@@ -46,7 +53,7 @@ export function CategoryTile({
       style={styles.tile}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <CategoryBadge category={category} size={BADGE_SIZE} />
+        {badge}
       </View>
       <AppText
         variant={isSingleLine ? 'caption' : 'label'}
@@ -58,12 +65,40 @@ export function CategoryTile({
       >
         {label}
       </AppText>
-      {category.archived && (
+      {caption !== undefined && (
         <AppText variant="label" color="textSecondary" shrinkToFit>
-          {t('entry.category.archived')}
+          {caption}
         </AppText>
       )}
     </Touchable>
+  );
+}
+
+export function CategoryTile({
+  category,
+  ...tileProps
+}: CategoryTileProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tile
+      {...tileProps}
+      badge={<CategoryBadge category={category} size={BADGE_SIZE} />}
+      caption={category.archived ? t('entry.category.archived') : undefined}
+    />
+  );
+}
+
+export function MoreCategoriesTile({
+  onPress,
+}: Pick<TileProps, 'onPress'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tile
+      aria-label={t('entry.category.moreLabel')}
+      badge={<IconBadge icon={LayoutGrid} color="gray" size={BADGE_SIZE} />}
+      label={t('entry.category.more')}
+      onPress={onPress}
+    />
   );
 }
 

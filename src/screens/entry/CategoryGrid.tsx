@@ -4,6 +4,7 @@ import {
   CategoryTile,
   CategoryTileGroup,
   CategoryTileSkeleton,
+  MoreCategoriesTile,
 } from '../../components/categories/CategoryTile';
 import { useCategoryPicker } from '../../components/categories/useCategoryPicker';
 import { sortByUsage } from '../../domain/category';
@@ -69,13 +70,7 @@ export const CategoryGrid = memo(function CategoryGridView({
               onPress={() => onChange({ categoryId: category.id })}
             />
           ))}
-      <CategoryTile
-        role="button"
-        aria-label={t('entry.category.moreLabel')}
-        category={{ icon: 'ellipsis', color: 'gray', archived: false }}
-        label={t('entry.category.more')}
-        onPress={pickOtherCategory}
-      />
+      <MoreCategoriesTile onPress={pickOtherCategory} />
     </CategoryTileGroup>
   );
 });

@@ -18,6 +18,7 @@ import { CategoryGrid } from './CategoryGrid';
 import { ConversionLine } from './ConversionLine';
 import { EntryDetails } from './EntryDetails';
 import { EntryNotices } from './EntryNotices';
+import { SnapshotNotice } from './SnapshotNotice';
 import { TypeSelector } from './TypeSelector';
 import type { EntryFormState } from './useEntryForm';
 import { useFormScroll } from './useFormScroll';
@@ -80,6 +81,7 @@ export function EntryForm({
       contentStyle={styles.section}
       footer={
         <>
+          <SnapshotNotice date={date} />
           {failureMessage !== null && (
             <Banner tone="error" message={failureMessage} />
           )}
@@ -108,15 +110,15 @@ export function EntryForm({
           />
         )}
       </View>
-      {hasSubmitted && errors.category && (
-        <FieldError message={t('entry.category.missing')} align="center" />
-      )}
       <CategoryGrid
         type={values.type}
         categoryId={values.categoryId}
         initialCategoryId={initialValues.categoryId}
         onChange={updateValues}
       />
+      {hasSubmitted && errors.category && (
+        <FieldError message={t('entry.category.missing')} align="center" />
+      )}
       <View onLayout={scroll.onDetailsLayout} style={styles.section}>
         <EntryDetails
           {...schedule}

@@ -1,5 +1,4 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Layers from 'lucide-react-native/icons/layers';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +8,12 @@ import type { Schedule } from '../../domain/seriesEdit';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
-import { useGetSnapshotIdByDateQuery } from '../../store/snapshotsApi';
 
 export interface EntryNoticesProps extends Schedule {
   isOccurrence: boolean;
 }
 
-/** What the entry's date and recurrence mean for net worth and the totals. */
+/** What the entry's date and recurrence mean for the totals. */
 export const EntryNotices = memo(function EntryNoticesView({
   isOccurrence,
   ...schedule
@@ -24,17 +22,9 @@ export const EntryNotices = memo(function EntryNoticesView({
   const { formatDate } = useFormatter();
   const today = useAppSelector(selectToday);
   const { date } = schedule;
-  const hasSnapshot = Boolean(useGetSnapshotIdByDateQuery(date).currentData);
   const dueCount = isOccurrence ? 0 : countDueOccurrences(schedule, today);
   return (
     <>
-      {hasSnapshot && (
-        <Banner
-          tone="neutral"
-          icon={Layers}
-          message={t('entry.notices.snapshot')}
-        />
-      )}
       {date > today && (
         <Banner
           tone="neutral"

@@ -40,6 +40,8 @@ export function NoteRow({
         aria-label={t('common.note')}
         value={note}
         placeholder={t('entry.notePlaceholder')}
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         onChangeText={text => onChange({ note: text })}
         onFocus={() => onFocusChange(true)}
@@ -55,6 +57,9 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minHeight: sizes.settingsRow,
+    maxHeight: 3 * sizes.settingsRow,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
     fontFamily: fontFamilies.regular,
     fontSize: typography.body.fontSize,
     textAlign: 'right',

@@ -8,12 +8,14 @@ import { Pill } from '../../components/Pill';
 import type { DateRange } from '../../domain/calendarDate';
 import {
   DATE_PRESETS,
+  isWholePeriod,
   resolveDateRange,
   type FilterSelection,
 } from '../../domain/filterSelection';
 import { TRANSACTION_TYPES } from '../../domain/transaction';
 import { useCategories } from '../../hooks/useCategories';
 import { useFormatter } from '../../hooks/useFormatter';
+import { capitalizeText } from '../../i18n/dateFormatter';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
 import { spacing } from '../../styles/tokens';
@@ -130,12 +132,21 @@ function DatePill({
   onChange,
 }: FilterPillsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatter();
+  const { formatDate, formatDateRange } = useFormatter();
   const today = useAppSelector(selectToday);
   const pickOption = useOptionPicker();
   const showOverlay = useShowOverlay();
   const isCustom = typeof dates === 'object';
-  const customRangeText = isCustom ? formatDateRange(dates) : undefined;
+  const customRangeText = isCustom ? formatCustomRange(dates) : undefined;
+
+  function formatCustomRange(range: DateRange): string {
+    if (isWholePeriod(range, 'month')) {
+      return capitalizeText(formatDate(range.startDate, 'shortMonthYear'));
+    }
+    return isWholePeriod(range, 'year')
+      ? formatDate(range.startDate, 'year')
+      : formatDateRange(range);
+  }
 
   async function changeDates(): Promise<void> {
     const choice = await pickOption({

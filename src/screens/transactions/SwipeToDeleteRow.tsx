@@ -59,11 +59,21 @@ export const SwipeToDeleteRow = memo(function SwipeToDeleteRowView({
   const styles = useStyles();
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
 
   // The list recycles a deleted row, still swiped open, for another transaction.
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
+    isSwipingRef.current = false;
   }, [transaction.id]);
+
+  // The row moves with the pointer, so the release of a swipe can also arrive as a press.
+  function openRow(): void {
+    if (!isSwipingRef.current) {
+      onOpen(transaction);
+    }
+    isSwipingRef.current = false;
+  }
 
   async function deleteRow(): Promise<void> {
     if (!(await onDelete(transaction))) {
@@ -77,13 +87,19 @@ export const SwipeToDeleteRow = memo(function SwipeToDeleteRowView({
       renderRightActions={renderDeleteBackground}
       rightThreshold={DELETE_THRESHOLD}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => {
+        isSwipingRef.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwipingRef.current = false;
+      }}
       onSwipeableWillOpen={deleteRow}
       childrenContainerStyle={styles.row}
     >
       <TransactionRow
         transaction={transaction}
         showsDate={showsDate}
-        onPress={() => onOpen(transaction)}
+        onPress={openRow}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && deleteRow()

@@ -48,8 +48,6 @@ export const entry: typeof english = {
     beforeDate: 'Wähle ein Enddatum, das nicht vor dem {{date}} liegt.',
   },
   notices: {
-    snapshot:
-      'Dein Stand von diesem Tag gilt zum Tagesende und enthält diese Buchung schon. Das Nettovermögen bleibt gleich.',
     upcoming:
       'Diese Buchung steht noch an. Sie zählt ab dem {{date}} in deinen Summen.',
     dueOccurrences_one:
@@ -58,6 +56,9 @@ export const entry: typeof english = {
       'Beim Speichern kommen {{count, integer}} schon fällige Wiederholungen dazu.',
     transfer:
       'Umbuchungen zwischen eigenen Konten, auch zur Kreditkarte, sind weder Einnahme noch Ausgabe.',
+    snapshot:
+      'Der Stand dieses Tages enthält die Buchung schon. Dein Nettovermögen bleibt gleich.',
+    snapshotShort: 'Schon im Stand dieses Tages enthalten',
   },
   series: {
     ended: 'Beendet',

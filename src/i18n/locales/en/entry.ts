@@ -46,8 +46,6 @@ export const entry = {
     beforeDate: 'Choose an end date on or after {{date}}.',
   },
   notices: {
-    snapshot:
-      'Your snapshot of this day is its closing balance, so it already includes this entry. Net worth won’t move.',
     upcoming: 'This entry is upcoming. It counts in your totals from {{date}}.',
     dueOccurrences_one:
       'Saving also adds {{count, integer}} repeat that is already due.',
@@ -55,6 +53,9 @@ export const entry = {
       'Saving also adds {{count, integer}} repeats that are already due.',
     transfer:
       'Moving money between your own balances, or paying off a card, is neither income nor expense.',
+    snapshot:
+      'This day’s snapshot already includes this entry, so your net worth won’t move.',
+    snapshotShort: 'Already included in this day’s snapshot',
   },
   series: {
     ended: 'Ended',

@@ -48,8 +48,6 @@ export const entry: typeof english = {
     beforeDate: 'Elige una fecha final a partir del {{date}}.',
   },
   notices: {
-    snapshot:
-      'Tu balance de ese día es el del cierre, así que ya incluye este movimiento. El patrimonio neto no cambia.',
     upcoming:
       'Este movimiento es futuro. Contará en tus totales desde el {{date}}.',
     dueOccurrences_one:
@@ -58,6 +56,9 @@ export const entry: typeof english = {
       'Al guardar también se añaden {{count, integer}} repeticiones ya vencidas.',
     transfer:
       'Mover dinero entre tus saldos o pagar una tarjeta no es ni ingreso ni gasto.',
+    snapshot:
+      'El balance de ese día ya incluye este movimiento, así que tu patrimonio neto no cambia.',
+    snapshotShort: 'Ya incluido en el balance de ese día',
   },
   series: {
     ended: 'Finalizada',

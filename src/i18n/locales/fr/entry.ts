@@ -48,8 +48,6 @@ export const entry: typeof english = {
     beforeDate: 'Choisissez le {{date}} ou une date de fin ultérieure.',
   },
   notices: {
-    snapshot:
-      'Votre bilan de ce jour vaut en fin de journée et inclut donc déjà cette opération. Le patrimoine net ne change pas.',
     upcoming:
       'Cette opération est à venir. Dès le {{date}}, elle comptera dans vos totaux.',
     dueOccurrences_one:
@@ -58,6 +56,9 @@ export const entry: typeof english = {
       'L’enregistrement ajoute aussi {{count, integer}} répétitions déjà échues.',
     transfer:
       'Un virement entre vos comptes ou le remboursement d’une carte n’est ni un revenu ni une dépense.',
+    snapshot:
+      'Le bilan de ce jour inclut déjà cette opération : votre patrimoine net ne change pas.',
+    snapshotShort: 'Déjà incluse dans le bilan de ce jour',
   },
   series: {
     ended: 'Terminée',
