@@ -10,6 +10,7 @@ export interface PreviewControls {
   /** Sends the app to the background, lets `durationMs` pass, and resumes it. */
   suspendApp(durationMs: number): void;
   pressBack(): void;
+  readDatabaseFile(): Promise<Uint8Array | undefined>;
   resetScenario(): Promise<void>;
 }
 
@@ -47,6 +48,7 @@ export function createPreviewControls(
     pressBack() {
       device.backButton.press();
     },
+    readDatabaseFile: storage.readDatabaseFile,
     async resetScenario() {
       await storage.clearAll();
       location.reload();

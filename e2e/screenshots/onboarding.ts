@@ -14,5 +14,22 @@ test('onboarding', async ({ app, t, captureScreen }) => {
   await captureScreen('picker-currency-no-match');
   await app.pickCurrency('JPY');
   await app.pressButton(t('common.continue'));
+  await captureScreen('onboarding-lock');
+  await app.pressButton(t('lock.onboarding.skip'));
   await captureScreen('dashboard-empty');
+});
+
+test('the lock step when biometrics do not work', async ({
+  app,
+  t,
+  captureScreen,
+}) => {
+  await app.launch({ biometrics: 'passcodeOnly' });
+  await app.pressButton(t('onboarding.welcome.start'));
+  await app.pressButton(t('common.continue'));
+  await captureScreen('onboarding-lock-unavailable');
+  await app.setSwitches({ biometrics: 'failed' });
+  await app.suspendApp(10_000);
+  await app.pressButton(t('lock.onboarding.enable'));
+  await captureScreen('onboarding-lock-failed');
 });

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncer } from '../hooks/useAnnouncer';
 import { AppText, type AppTextProps } from './AppText';
 
 export interface FieldErrorProps extends Pick<AppTextProps, 'align'> {
@@ -7,9 +7,8 @@ export interface FieldErrorProps extends Pick<AppTextProps, 'align'> {
 }
 
 export function FieldError({ message, align }: FieldErrorProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  const announceMessage = useAnnouncer();
+  useEffect(() => announceMessage(message), [announceMessage, message]);
   return (
     <AppText
       role="alert"

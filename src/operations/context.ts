@@ -14,7 +14,7 @@ export type Operation<Input, Result> = (
 
 export function getCurrentDate({
   services: { clock },
-}: OperationContext): CalendarDate {
+}: Pick<OperationContext, 'services'>): CalendarDate {
   return getToday(clock.getNow(), clock.getTimeZone());
 }
 

@@ -5,9 +5,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncer } from '../../hooks/useAnnouncer';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useScreenReader } from '../../hooks/useScreenReader';
 import { durationsMs, radii, sizes, spacing } from '../../styles/tokens';
@@ -37,20 +38,21 @@ export function SnackbarHost({ children }: SnackbarHostProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isScreenReaderEnabled = useScreenReader();
+  const announceMessage = useAnnouncer();
   const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null);
 
   useEffect(() => {
     if (snackbar) {
       // The keyboard would cover the snackbar.
       Keyboard.dismiss();
-      AccessibilityInfo.announceForAccessibility(snackbar.message);
+      announceMessage(snackbar.message);
       const timer = setTimeout(
         () => setSnackbar(null),
         isScreenReaderEnabled ? SCREEN_READER_TIMEOUT_MS : TIMEOUT_MS,
       );
       return () => clearTimeout(timer);
     }
-  }, [snackbar, isScreenReaderEnabled]);
+  }, [snackbar, isScreenReaderEnabled, announceMessage]);
 
   function runAction(): void {
     setSnackbar(null);

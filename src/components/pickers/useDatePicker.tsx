@@ -1,5 +1,6 @@
 import {
   useCallback,
+  useEffect,
   useState,
   type ReactElement,
   type ReactNode,
@@ -10,6 +11,7 @@ import {
   MIN_DATE,
   type CalendarDate,
 } from '../../domain/calendarDate';
+import { useIsCovered } from '../../hooks/useIsCovered';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
 import { useOverlayState, useShowOverlay } from '../overlays/OverlayHost';
@@ -38,6 +40,14 @@ function DatePickerOverlay({
   const { presentation, Picker } = useServices().datePicker;
   const { isClosing, close } = useOverlayState();
   const [selectedDate, setSelectedDate] = useState(date);
+  const isCovered = useIsCovered();
+
+  useEffect(() => {
+    // A dialog has its own window, which would stay above the lock.
+    if (presentation === 'dialog' && isCovered) {
+      close();
+    }
+  }, [presentation, isCovered, close]);
 
   function renderPicker(onChange: (date: CalendarDate) => void): ReactElement {
     return (

@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { FormatsStep } from './FormatsStep';
+import { LockStep } from './LockStep';
 import { WelcomeStep } from './WelcomeStep';
 
-const STEPS = [WelcomeStep, FormatsStep];
+const STEPS = [WelcomeStep, FormatsStep, LockStep];
 
 export function OnboardingScreen(): ReactElement {
   const updateSettings = useUpdateSettings();

@@ -13,6 +13,7 @@ import { Section } from '../../components/Section';
 import { SettingsRow } from '../../components/SettingsRow';
 import { BackupRow } from '../backup/BackupRow';
 import { useCsvExport } from '../csvExport/useCsvExport';
+import { AppLockRow } from '../lock/AppLockRow';
 import { AiConsentRow } from '../premium/AiConsentRow';
 import { SubscriptionCard } from '../premium/SubscriptionCard';
 import { CurrencyRow } from './CurrencyRow';
@@ -37,6 +38,7 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section title={t('settings.groups.privacy')} variant="minor">
           <RowGroup>
+            <AppLockRow />
             <AiConsentRow />
           </RowGroup>
         </Section>

@@ -1,0 +1,18 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useIsCovered } from './useIsCovered';
+
+/** Returns a stable function that has the screen reader speak `message`. It is silent under the lock. */
+export function useAnnouncer(): (message: string) => void {
+  const isCovered = useIsCovered();
+  // A request that started before the app locked can finish after it.
+  const isCoveredRef = useRef(isCovered);
+  useLayoutEffect(() => {
+    isCoveredRef.current = isCovered;
+  }, [isCovered]);
+  return useCallback(message => {
+    if (!isCoveredRef.current) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, []);
+}
