@@ -1,7 +1,8 @@
-import type { CalendarDate } from './calendarDate';
+import { getLaterDate, type CalendarDate } from './calendarDate';
 import { rankByTotal } from './cashFlow';
 import { groupBy } from './collections';
 import { sumAmounts } from './money';
+import { buildTrajectory, type TrajectoryPoint } from './netWorth';
 import type { BalanceKind, Snapshot, SnapshotLine } from './snapshot';
 import type { ComparedLine } from './snapshotChange';
 
@@ -89,4 +90,20 @@ export function buildAllocation(
     assets: buildKindAllocation('asset', snapshot, previous),
     liabilities: buildKindAllocation('liability', snapshot, previous),
   };
+}
+
+/** One point a day through `today`. Cash flow belongs to no category, so a balance holds until the next snapshot. */
+export function buildBalanceTrajectory(
+  points: BalancePoint[],
+  today: CalendarDate,
+): TrajectoryPoint[] {
+  const snapshots = points.map(({ date, totalMinor }) => ({
+    date,
+    netWorthMinor: totalMinor,
+  }));
+  return buildTrajectory(
+    snapshots,
+    [],
+    getLaterDate(today, points.at(-1)?.date ?? today),
+  );
 }

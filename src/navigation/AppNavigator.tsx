@@ -8,6 +8,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
+import { CategoryDetailScreen } from '../screens/categories/CategoryDetailScreen';
 import { CsvImportScreen } from '../screens/csvImport/CsvImportScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
@@ -64,6 +65,10 @@ export function AppNavigator(): ReactElement {
               component={SnapshotEditorScreen}
             />
             <Stack.Screen name="Categories" component={CategoriesScreen} />
+            <Stack.Screen
+              name="CategoryDetail"
+              component={CategoryDetailScreen}
+            />
             <Stack.Screen
               name="Paywall"
               component={PaywallScreen}

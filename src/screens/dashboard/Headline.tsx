@@ -1,15 +1,17 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { RangeChange } from '../../components/charts/RangeChange';
 import { HeroAmount } from '../../components/HeroAmount';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import type { ChartRange } from '../../domain/chartRange';
+import { selectRangePoints, type ChartRange } from '../../domain/chartRange';
 import type { DashboardOverview } from '../../operations/overviews';
+import { useGetNetWorthOnDateQuery } from '../../store/netWorthApi';
 import { spacing } from '../../styles/tokens';
-import { RangeChange } from './RangeChange';
 import { useNetWorthSheet } from './useNetWorthSheet';
 
 export interface HeadlineProps {
@@ -24,6 +26,9 @@ export function Headline({
 }: HeadlineProps): ReactElement {
   const { t } = useTranslation();
   const showNetWorth = useNetWorthSheet();
+  const { data: rangeStart } = useGetNetWorthOnDateQuery(
+    netWorth ? selectRangePoints(trajectory.points, range)[0].date : skipToken,
+  );
 
   if (!netWorth) {
     return (
@@ -52,9 +57,11 @@ export function Headline({
         <HeroAmount amountMinor={netWorth.netWorthMinor} />
       </Touchable>
       <RangeChange
-        netWorth={netWorth}
         points={trajectory.points}
         range={range}
+        isIncomplete={
+          netWorth.excludedCount + (rangeStart?.excludedCount ?? 0) > 0
+        }
       />
     </>
   );

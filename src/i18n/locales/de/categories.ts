@@ -67,7 +67,6 @@ export const categories: typeof english = {
       asset: 'Wert am {{date}}',
       liability: 'Geschuldet am {{date}}',
     },
-    since: 'seit {{date}}',
     history: 'Verlauf',
     lastKnown: 'Zuletzt bekannt',
     holdings: 'Positionen',

@@ -64,7 +64,6 @@ export const categories = {
       asset: 'Owned on {{date}}',
       liability: 'Owed on {{date}}',
     },
-    since: 'since {{date}}',
     history: 'History',
     lastKnown: 'Last known',
     holdings: 'Holdings',

@@ -66,7 +66,6 @@ export const categories: typeof english = {
       asset: 'Valor el {{date}}',
       liability: 'Deuda el {{date}}',
     },
-    since: 'desde el {{date}}',
     history: 'Historial',
     lastKnown: 'Último dato',
     holdings: 'Saldos',

@@ -67,7 +67,6 @@ export const categories: typeof english = {
       asset: 'Valeur au {{date}}',
       liability: 'Dû au {{date}}',
     },
-    since: 'depuis le {{date}}',
     history: 'Historique',
     lastKnown: 'Dernier connu',
     holdings: 'Soldes',

@@ -6,41 +6,40 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { getChangePrecision } from '../../components/ChangeText';
-import { Pill, type PillProps } from '../../components/Pill';
+import { AppText } from '../AppText';
+import { getChangePrecision } from '../ChangeText';
+import { Pill, type PillProps } from '../Pill';
 import { selectRangePoints, type ChartRange } from '../../domain/chartRange';
 import { getChangeRatio } from '../../domain/money';
-import type { NetWorth, TrajectoryPoint } from '../../domain/netWorth';
+import type { TrajectoryPoint } from '../../domain/netWorth';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useGetNetWorthOnDateQuery } from '../../store/netWorthApi';
 import { spacing } from '../../styles/tokens';
 
 export interface RangeChangeProps {
-  netWorth: NetWorth;
   points: TrajectoryPoint[];
   range: ChartRange;
+  /** Whether the value at either end of `range` leaves out an amount. */
+  isIncomplete: boolean;
 }
 
 export function RangeChange({
-  netWorth,
   points,
   range,
+  isIncomplete,
 }: RangeChangeProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatDate, formatPercent } = useFormatter();
   const [start] = selectRangePoints(points, range);
-  const startExcludedCount =
-    useGetNetWorthOnDateQuery(start.date).data?.excludedCount ?? 0;
+  const end = points[points.length - 1];
 
   function describeChange(): Pick<PillProps, 'icon' | 'label'> {
-    if (netWorth.excludedCount + startExcludedCount > 0) {
+    if (isIncomplete) {
       return { icon: CircleAlert, label: t('dashboard.incomplete') };
     }
     if (points.length === 1) {
       return { icon: Flag, label: t('dashboard.netWorth.firstSnapshot') };
     }
-    const changeMinor = netWorth.netWorthMinor - start.netWorthMinor;
+    const changeMinor = end.netWorthMinor - start.netWorthMinor;
     if (changeMinor === 0) {
       return { icon: MoveRight, label: t('common.noChange') };
     }
@@ -48,7 +47,7 @@ export function RangeChange({
       sign: 'always',
       precision: getChangePrecision(changeMinor),
     });
-    const ratio = getChangeRatio(start.netWorthMinor, netWorth.netWorthMinor);
+    const ratio = getChangeRatio(start.netWorthMinor, end.netWorthMinor);
     return {
       icon: changeMinor > 0 ? TrendingUp : TrendingDown,
       label:

@@ -1,0 +1,147 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AmountText } from '../../components/AmountText';
+import { AppText } from '../../components/AppText';
+import { CategoryBadge } from '../../components/CategoryBadge';
+import { ChangeText } from '../../components/ChangeText';
+import { ListRow } from '../../components/ListRow';
+import { Pill } from '../../components/Pill';
+import { useRateSheet } from '../../components/rates/useRateSheet';
+import { useRateText } from '../../components/rates/useRateText';
+import { Tag } from '../../components/Tag';
+import type { CalendarDate } from '../../domain/calendarDate';
+import { isRatePending } from '../../domain/exchangeRate';
+import type { SnapshotLine } from '../../domain/snapshot';
+import type { ComparedLine } from '../../domain/snapshotChange';
+import { useCategories } from '../../hooks/useCategories';
+import { useFormatter } from '../../hooks/useFormatter';
+import { spacing } from '../../styles/tokens';
+import { getLineName } from './lineText';
+
+export interface LineRowProps {
+  line: SnapshotLine;
+  onPress(): void;
+}
+
+interface HoldingRowProps extends LineRowProps {
+  /** Shown after the category. */
+  originalAmount?: string;
+  children: ReactNode;
+}
+
+function HoldingRow({
+  line,
+  onPress,
+  originalAmount,
+  children,
+}: HoldingRowProps): ReactElement {
+  const { categoryId, label } = line;
+  const category = useCategories().getCategory(categoryId);
+  return (
+    <ListRow
+      leading={<CategoryBadge category={category} />}
+      title={getLineName(line, category)}
+      subtitle={[label && category.displayName, originalAmount]
+        .filter(Boolean)
+        .join(' · ')}
+      trailing={children}
+      onPress={onPress}
+    />
+  );
+}
+
+export interface BalanceRowProps extends LineRowProps {
+  line: ComparedLine;
+  date: CalendarDate;
+  isNew?: boolean;
+}
+
+export function BalanceRow({
+  line,
+  date,
+  isNew,
+  onPress,
+}: BalanceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatter();
+  const getRateText = useRateText();
+  const showRate = useRateSheet();
+  const { amountMinor, currency, convertedMinor, changeMinor } = line;
+  const isForeign = currency !== line.displayCurrency;
+  return (
+    <>
+      <HoldingRow
+        line={line}
+        onPress={onPress}
+        originalAmount={
+          isForeign ? formatAmount(amountMinor, { currency }) : undefined
+        }
+      >
+        {convertedMinor === null ? (
+          <AppText weight="medium" color="warning" shrinkToFit>
+            {t('snapshots.detail.excluded')}
+          </AppText>
+        ) : (
+          <AmountText amountMinor={convertedMinor} />
+        )}
+        {changeMinor !== null && (
+          <ChangeText
+            amountMinor={changeMinor}
+            isLiability={line.kind === 'liability'}
+          />
+        )}
+        {isNew && <Tag label={t('snapshots.line.new')} tone="accent" />}
+      </HoldingRow>
+      {isForeign && (
+        <View style={styles.rate}>
+          <Pill
+            icon={ArrowLeftRight}
+            label={
+              line.rateUsed === null
+                ? t('snapshots.enterRate')
+                : getRateText({ ...line, date })
+            }
+            onPress={() => showRate({ currency, date })}
+          />
+          {isRatePending(line.rateStatus) && (
+            <Tag label={t('common.ratePending')} tone="warning" />
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+export function RemovedBalanceRow({
+  line,
+  onPress,
+}: LineRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatter();
+  const { amountMinor, currency } = line;
+  return (
+    <HoldingRow line={line} onPress={onPress}>
+      <Tag label={t('snapshots.detail.removed')} />
+      <AppText variant="caption" color="textSecondary" shrinkToFit>
+        {t('snapshots.line.previousAmount', {
+          amount: formatAmount(amountMinor, { currency }),
+        })}
+      </AppText>
+    </HoldingRow>
+  );
+}
+
+const BADGE_COLUMN_WIDTH = 52;
+
+const styles = StyleSheet.create({
+  rate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: BADGE_COLUMN_WIDTH,
+    paddingBottom: spacing.sm,
+  },
+});
