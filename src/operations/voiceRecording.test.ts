@@ -13,8 +13,8 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-async function recordFor(durationMs) {
-  const session = startRecordingSession(device, () => {});
+async function recordFor(durationMs, onProgress = () => {}) {
+  const session = startRecordingSession(device, onProgress);
   await jest.advanceTimersByTimeAsync(durationMs);
   return session;
 }
@@ -77,6 +77,17 @@ test('cancelling while the recorder is stopping deletes the recording', async ()
 
   expect(await session.result).toEqual({ status: 'cancelled' });
   expectNoRecording();
+});
+
+test('progress that arrives after the stop is ignored', async () => {
+  const start = jest.spyOn(device.recorder, 'start');
+  const onProgress = jest.fn();
+  const session = await recordFor(2000, onProgress);
+  session.finish();
+
+  start.mock.lastCall[0]({ durationMs: 2100, levelDecibels: -20 });
+
+  expect(onProgress.mock.lastCall[0].durationMs).toBe(2000);
 });
 
 test('a denied permission is reported', async () => {

@@ -52,6 +52,10 @@ export function startRecordingSession(
   }
 
   function handleProgress(progress: RecordingProgress): void {
+    // A native event can still be queued when the recorder stops.
+    if (stopReasons.length > 0) {
+      return;
+    }
     durationMs = progress.durationMs;
     peakDecibels = Math.max(peakDecibels, progress.levelDecibels);
     onProgress(progress);
@@ -67,7 +71,7 @@ export function startRecordingSession(
     );
     try {
       await recorder.start(handleProgress);
-      onProgress({ durationMs, levelDecibels: peakDecibels });
+      handleProgress({ durationMs, levelDecibels: peakDecibels });
       await stopRequest;
       return await recorder.stop();
     } catch (error) {

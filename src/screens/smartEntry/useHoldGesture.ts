@@ -38,6 +38,7 @@ export function useHoldGesture(
     minDistance: 0,
     onBegin({ absoluteX, absoluteY }) {
       originRef.current = { absoluteX, absoluteY };
+      updateDistance(0);
       recorder.startRecording();
     },
     onUpdate({ absoluteX, absoluteY, x, y }) {
@@ -58,7 +59,6 @@ export function useHoldGesture(
       } else {
         recorder.finishRecording();
       }
-      updateDistance(0);
     },
   });
 
