@@ -89,6 +89,15 @@ test('snapshots without rates', async ({ app, t, captureScreen }) => {
   await captureScreen('snapshots-offline');
 });
 
+test('snapshots with hidden amounts', async ({ app, t, captureScreen }) => {
+  await openEditor({ app, t }, { scenario: 'hiddenBalances' });
+  await app.pressButton(t('snapshots.line.showAmount', { name: 'Everyday' }));
+  await captureScreen('snapshot-editor-hidden');
+  await app.pressButton(t('snapshots.editor.save'));
+  await app.pressButton(t('snapshots.showChange'));
+  await captureScreen('snapshot-detail-hidden');
+});
+
 for (const [name, options] of Object.entries({
   extreme: { scenario: 'extremeSnapshots' },
   'large-text': { scenario: 'demo', fontScale: 1.3 },

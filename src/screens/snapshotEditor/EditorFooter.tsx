@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { AmountText } from '../../components/AmountText';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { useRateSheet } from '../../components/rates/useRateSheet';
-import { Skeleton } from '../../components/Skeleton';
 import { listActiveLines } from '../../domain/snapshotDraft';
 import {
   sumDraftLines,
@@ -17,46 +14,16 @@ import { useKeyboardVisibility } from '../../hooks/useKeyboardVisibility';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
 import type { LiveRates } from '../../store/useRates';
-import { spacing, typography } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
+import { IncompleteTag } from '../snapshots/IncompleteTag';
 import { useDraftSelector } from './draftStore';
+import { RunningTotals, Total } from './RunningTotals';
 
 export interface EditorFooterProps extends Pick<ViewProps, 'onLayout'> {
   liveRates: LiveRates;
   failureMessage: string | null;
   isValidated: boolean;
   onSave(): Promise<void>;
-}
-
-interface TotalProps {
-  label: string;
-  amountMinor: number;
-  isLoading: boolean;
-  variant?: 'emphasis' | 'section';
-  align?: 'left' | 'right';
-}
-
-function Total({
-  label,
-  amountMinor,
-  isLoading,
-  variant = 'emphasis',
-  align,
-}: TotalProps): ReactElement {
-  return (
-    <View
-      accessible
-      style={[styles.total, align === 'right' && styles.rightTotal]}
-    >
-      <AppText variant="caption" color="textSecondary" shrinkToFit>
-        {label}
-      </AppText>
-      {isLoading ? (
-        <Skeleton width={80} height={typography[variant].lineHeight} />
-      ) : (
-        <AmountText amountMinor={amountMinor} variant={variant} />
-      )}
-    </View>
-  );
 }
 
 interface ExclusionNoticeProps {
@@ -107,12 +74,13 @@ export function EditorFooter({
 }: EditorFooterProps): ReactElement {
   const { t } = useTranslation();
   const { displayCurrency, numberFormat } = useAppSelector(selectSettings);
-  const isCompact = useKeyboardVisibility();
+  const isKeyboardVisible = useKeyboardVisibility();
   const lines = useDraftSelector(draft => draft.lines);
   const totals = sumDraftLines({ lines, numberFormat }, displayCurrency, rates);
   const isLoading =
     isRefreshing &&
     totals.currenciesWithoutRate.some(currency => !(currency in rates));
+  const isIncomplete = totals.isIncomplete && !isLoading;
   const errorMessage =
     isValidated && listActiveLines({ lines }).length === 0
       ? t('snapshots.editor.noLines')
@@ -121,57 +89,44 @@ export function EditorFooter({
   return (
     <Footer isRaised onLayout={onLayout}>
       {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
-      {totals.isIncomplete && !isLoading && (
-        <ExclusionNotice totals={totals} isRefreshing={isRefreshing} />
-      )}
-      <View style={isCompact ? styles.row : styles.column}>
-        <View style={[styles.row, styles.totals]}>
-          {!isCompact && (
-            <>
-              <Total
-                label={t('common.assets')}
-                amountMinor={totals.assetsMinor}
-                isLoading={isLoading}
-              />
-              <Total
-                label={t('common.liabilities')}
-                amountMinor={totals.liabilitiesMinor}
-                isLoading={isLoading}
-              />
-            </>
-          )}
-          <Total
-            label={t('common.netWorth')}
-            amountMinor={totals.netWorthMinor}
-            isLoading={isLoading}
-            variant="section"
-            align={isCompact ? 'left' : 'right'}
+      {isKeyboardVisible ? (
+        <View style={styles.row}>
+          <View style={styles.summary}>
+            <Total
+              name="netWorth"
+              layout="start"
+              totals={totals}
+              isLoading={isLoading}
+            />
+            {isIncomplete && <IncompleteTag />}
+          </View>
+          <Button
+            label={t('common.save')}
+            onPress={onSave}
+            style={styles.inlineButton}
           />
         </View>
-        <Button
-          label={t(isCompact ? 'common.save' : 'snapshots.editor.save')}
-          onPress={onSave}
-          style={styles.saveButton}
-        />
-      </View>
+      ) : (
+        <>
+          {isIncomplete && (
+            <ExclusionNotice totals={totals} isRefreshing={isRefreshing} />
+          )}
+          <RunningTotals totals={totals} isLoading={isLoading} />
+          <Button label={t('snapshots.editor.save')} onPress={onSave} />
+        </>
+      )}
     </Footer>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { gap: spacing.xs },
-  row: {
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  summary: {
+    flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: spacing.xs,
   },
-  totals: { flexShrink: 1, alignItems: 'stretch' },
-  total: {
-    flexShrink: 1,
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-  },
-  rightTotal: { alignItems: 'flex-end' },
-  saveButton: { minWidth: 128 },
+  inlineButton: { minWidth: 112 },
 });

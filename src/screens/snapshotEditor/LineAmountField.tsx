@@ -7,14 +7,14 @@ import type { TextInputHandle } from '../../components/AppTextInput';
 import { Icon } from '../../components/Icon';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
-import { applyAmountEdit, formatAmountInput } from '../../domain/amountInput';
+import { applyAmountEdit } from '../../domain/amountInput';
 import { getNextHoldingId } from '../../domain/snapshotDraft';
 import type { DraftLine } from '../../domain/snapshotDraftLine';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { HIDDEN_AMOUNT } from '../../i18n/numberFormatter';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
-import { fontFamilies, sizes } from '../../styles/tokens';
+import { fontFamilies, sizes, typography } from '../../styles/tokens';
 import { draftActions, useDraftSelector, useDraftStore } from './draftStore';
 import type { FieldFocus } from './fieldFocus';
 
@@ -32,6 +32,13 @@ const MIN_WIDTH = 164;
 /** The frame's borders and padding, the chevron and the caret. */
 const FRAME_WIDTH = 44;
 
+/** Below 1 when even the field's full width is too narrow for its text. */
+function getTextScale(textWidth: number, fieldWidth: number): number {
+  return textWidth > 0 && fieldWidth > 0
+    ? Math.min(1, (fieldWidth - FRAME_WIDTH) / textWidth)
+    : 1;
+}
+
 export function LineAmountField({
   line: { holdingId, currency, amountText, isEdited },
   name,
@@ -44,6 +51,8 @@ export function LineAmountField({
   const { t } = useTranslation();
   const { dispatch } = useDraftStore();
   const textSize = useLayoutSize();
+  const fieldSize = useLayoutSize();
+  const textScale = getTextScale(textSize.width, fieldSize.width);
   const { numberFormat, areAmountsHidden } = useAppSelector(selectSettings);
   const nextHoldingId = useDraftSelector(draft =>
     getNextHoldingId(draft, holdingId),
@@ -65,12 +74,13 @@ export function LineAmountField({
 
   return (
     <View
+      onLayout={fieldSize.onLayout}
       style={[
         styles.field,
         { flexBasis: Math.max(MIN_WIDTH, textSize.width + FRAME_WIDTH) },
       ]}
     >
-      {/* An input cannot shrink its text, so the field widens to fit this invisible copy. */}
+      {/* An input cannot fit itself to its text, so its width and font size come from this invisible copy. */}
       <View aria-hidden style={styles.measurement}>
         <AppText
           variant="emphasis"
@@ -85,7 +95,7 @@ export function LineAmountField({
         aria-label={t('snapshots.line.amount', { name })}
         aria-hidden={isMasked}
         value={amountText}
-        placeholder={formatAmountInput(0, currency, numberFormat)}
+        placeholder={t('snapshots.line.amountPlaceholder')}
         isInvalid={isInvalid}
         // Android's `decimal-pad` drops a typed or pasted minus sign. On iOS the two types are the same keypad.
         keyboardType="numeric"
@@ -108,14 +118,26 @@ export function LineAmountField({
           dispatch(draftActions.normalizeLineAmount(holdingId));
         }}
         frameStyle={styles.frame}
-        style={isMasked ? styles.maskedInput : styles.input}
+        style={
+          isMasked
+            ? styles.maskedInput
+            : [
+                styles.input,
+                { fontSize: typography.emphasis.fontSize * textScale },
+              ]
+        }
         leading={
           <Touchable
             aria-label={t('snapshots.line.currency', { name, currency })}
             onPress={onChangeCurrency}
             style={styles.currency}
           >
-            <AppText variant="caption" weight="semiBold" color="textSecondary">
+            <AppText
+              variant="caption"
+              weight="semiBold"
+              color="textSecondary"
+              style={{ fontSize: typography.caption.fontSize * textScale }}
+            >
               {currency}
             </AppText>
             <Icon icon={ChevronDown} size={13} color="textSecondary" />

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CategoryBadge } from '../../components/CategoryBadge';
 import { FieldError } from '../../components/FieldError';
@@ -48,6 +48,7 @@ function LineContent({
 }: LineContentProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmountError } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const { rowRef, isFocused, setIsFocused } = useRowFocus(fieldFocus);
   const numberFormat = useDraftSelector(draft => draft.numberFormat);
   const category = useCategories().getCategory(line.categoryId);
@@ -66,7 +67,7 @@ function LineContent({
         <Touchable
           aria-label={t('snapshots.line.edit', { name })}
           onPress={actions.editDetails}
-          style={styles.details}
+          style={[styles.details, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
         >
           <CategoryBadge category={category} size={36} />
           <View style={styles.names}>
@@ -74,7 +75,9 @@ function LineContent({
               {name}
             </AppText>
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {line.label ? category.displayName : t('snapshots.line.addLabel')}
+              {line.label.trim()
+                ? category.displayName
+                : t('snapshots.line.addLabel')}
             </AppText>
           </View>
         </Touchable>
@@ -132,7 +135,7 @@ const styles = StyleSheet.create({
   details: {
     // Takes nearly all the spare width beside the amount, which fills the row only once it has wrapped.
     flexGrow: 1000,
-    flexBasis: MIN_NAME_WIDTH,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Provider } from 'react-redux';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { NavigationBar } from '../../components/NavigationBar';
-import { QueryBoundary } from '../../components/QueryBoundary';
+import { LoadFailure } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Skeleton } from '../../components/Skeleton';
@@ -13,7 +13,6 @@ import type { RootStackParamList } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
 import { useGetDraftSourceQuery } from '../../store/snapshotsApi';
-import { radii, sizes } from '../../styles/tokens';
 import { createDraftStore, DraftContext } from './draftStore';
 import { SnapshotForm } from './SnapshotForm';
 
@@ -49,18 +48,15 @@ export function SnapshotEditorScreen({
         <>
           <NavigationBar title={title} dismissal="close" />
           <ScreenScrollView>
-            <QueryBoundary
-              query={query}
-              skeleton={
-                <>
-                  <Skeleton height={sizes.settingsRow} radius={radii.card} />
-                  <Skeleton width={96} height={26} />
-                  <ListSkeleton rowCount={6} />
-                </>
-              }
-            >
-              {() => null}
-            </QueryBoundary>
+            {query.isError ? (
+              <LoadFailure onRetry={query.refetch} />
+            ) : (
+              <>
+                <ListSkeleton rowCount={1} />
+                <Skeleton width={96} height={26} />
+                <ListSkeleton rowCount={6} />
+              </>
+            )}
           </ScreenScrollView>
         </>
       )}

@@ -60,6 +60,8 @@ export function StarterCategories({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   button: {
+    flexGrow: 1,
+    minWidth: '45%',
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -71,5 +73,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -27,14 +27,14 @@ export interface LineRowProps {
 
 interface HoldingRowProps extends LineRowProps {
   /** Shown after the category. */
-  originalAmount?: string;
+  details?: ReactNode;
   children: ReactNode;
 }
 
 function HoldingRow({
   line,
   onPress,
-  originalAmount,
+  details,
   children,
 }: HoldingRowProps): ReactElement {
   const { categoryId, label } = line;
@@ -43,9 +43,8 @@ function HoldingRow({
     <ListRow
       leading={<CategoryBadge category={category} />}
       title={getLineName(line, category)}
-      subtitle={[label && category.displayName, originalAmount]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={label && category.displayName}
+      tags={details}
       trailing={children}
       onPress={onPress}
     />
@@ -65,7 +64,6 @@ export function BalanceRow({
   onPress,
 }: BalanceRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatter();
   const getRateText = useRateText();
   const showRate = useRateSheet();
   const { amountMinor, currency, convertedMinor, changeMinor } = line;
@@ -75,8 +73,15 @@ export function BalanceRow({
       <HoldingRow
         line={line}
         onPress={onPress}
-        originalAmount={
-          isForeign ? formatAmount(amountMinor, { currency }) : undefined
+        details={
+          isForeign && (
+            <AmountText
+              amountMinor={amountMinor}
+              currency={currency}
+              variant="caption"
+              weight="medium"
+            />
+          )
         }
       >
         {convertedMinor === null ? (

@@ -135,10 +135,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +11,10 @@ import { IconButton } from '../../components/IconButton';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Pill } from '../../components/Pill';
 import { Skeleton } from '../../components/Skeleton';
-import { Tag } from '../../components/Tag';
 import type { SnapshotSummary } from '../../domain/snapshot';
 import { useFormatter } from '../../hooks/useFormatter';
 import { radii, spacing } from '../../styles/tokens';
+import { IncompleteTag } from './IncompleteTag';
 
 export interface DetailHeaderProps {
   /** `undefined` while loading, and `null` when there is nothing to show. */
@@ -35,13 +34,7 @@ function Totals({ snapshot }: { snapshot: SnapshotSummary }): ReactElement {
           <AppText weight="medium" color="onHeaderSecondary">
             {t('common.netWorth')}
           </AppText>
-          {snapshot.isIncomplete && (
-            <Tag
-              label={t('snapshots.incomplete')}
-              tone="warning"
-              icon={CircleAlert}
-            />
-          )}
+          {snapshot.isIncomplete && <IncompleteTag />}
         </View>
         <HeroAmount amountMinor={snapshot.netWorthMinor} />
       </View>

@@ -19,7 +19,7 @@ import { BALANCE_KINDS } from '../../domain/snapshot';
 import type { SnapshotDetail } from '../../domain/snapshotChange';
 import type { RootStackParamList } from '../../navigation/routes';
 import { useGetSnapshotDetailQuery } from '../../store/snapshotsApi';
-import { radii, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { BalanceSection } from './BalanceSection';
 import { ChangeCard } from './ChangeCard';
 import { DetailHeader } from './DetailHeader';
@@ -66,7 +66,12 @@ export function SnapshotDetailScreen({
           query={query}
           skeleton={
             <>
-              <Skeleton height={208} radius={radii.card} />
+              <Card style={styles.changeSkeleton}>
+                <Skeleton width="60%" height={18} />
+                <Skeleton height={34} />
+                <Skeleton height={34} />
+                <Skeleton height={34} />
+              </Card>
               <ListSkeleton rowCount={5} />
             </>
           }
@@ -96,6 +101,7 @@ export function SnapshotDetailScreen({
 }
 
 const styles = StyleSheet.create({
+  changeSkeleton: { gap: spacing.md },
   note: { flexDirection: 'row', gap: spacing.sm },
   noteText: { flex: 1 },
 });

@@ -2,15 +2,14 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { CardSegment } from '../../components/CardSegment';
 import { ChangeText } from '../../components/ChangeText';
-import { Divider } from '../../components/Divider';
 import { ExclusionBanner } from '../../components/rates/ExclusionBanner';
 import { Section } from '../../components/Section';
 import type { SnapshotListItem, SnapshotYear } from '../../domain/snapshot';
-import { radii, spacing } from '../../styles/tokens';
-import { createThemedStyles } from '../../styles/useTheme';
+import { spacing } from '../../styles/tokens';
 import { SnapshotRow } from './SnapshotRow';
 
 export interface SnapshotListProps {
@@ -39,7 +38,6 @@ function flattenYears(years: SnapshotYear[]): ListItem[] {
 }
 
 function ListCell({ item }: { item: ListItem }): ReactElement {
-  const styles = useStyles();
   if (item.type === 'year') {
     const { year, changeMinor } = item.year;
     return (
@@ -60,21 +58,15 @@ function ListCell({ item }: { item: ListItem }): ReactElement {
     );
   }
   return (
-    <View
-      style={[
-        styles.row,
-        item.isFirst && styles.firstRow,
-        item.isLast && styles.lastRow,
-      ]}
-    >
-      {!item.isFirst && <Divider />}
-      <SnapshotRow snapshot={item.snapshot} />
-    </View>
+    <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+      <View style={styles.row}>
+        <SnapshotRow snapshot={item.snapshot} />
+      </View>
+    </CardSegment>
   );
 }
 
 export function SnapshotList({ years }: SnapshotListProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const items = useMemo(() => flattenYears(years), [years]);
@@ -115,20 +107,14 @@ export function SnapshotList({ years }: SnapshotListProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
-  banner: { paddingTop: spacing.md },
-  hint: { padding: spacing.md },
-  year: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  row: { paddingHorizontal: spacing.md, backgroundColor: colors.surface },
-  firstRow: {
-    paddingTop: spacing.xxs,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
+const styles = StyleSheet.create({
+  list: { paddingTop: spacing.md },
+  banner: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
   },
-  lastRow: {
-    paddingBottom: spacing.xxs,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
+  hint: { paddingHorizontal: spacing.xxl },
+  year: { paddingHorizontal: spacing.gutter },
+  row: { paddingHorizontal: spacing.md },
+});

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,12 +6,12 @@ import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { ChangeText } from '../../components/ChangeText';
 import { ListRow } from '../../components/ListRow';
-import { Tag } from '../../components/Tag';
 import type { SnapshotListItem } from '../../domain/snapshot';
 import { useFormatter } from '../../hooks/useFormatter';
 import { capitalizeText } from '../../i18n/dateFormatter';
-import { radii } from '../../styles/tokens';
+import { radii, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../styles/useTheme';
+import { IncompleteTag } from './IncompleteTag';
 
 export interface SnapshotRowProps {
   snapshot: SnapshotListItem;
@@ -36,25 +35,23 @@ export function SnapshotRow({ snapshot }: SnapshotRowProps): ReactElement {
           </AppText>
         </View>
       }
-      title={<AmountText amountMinor={snapshot.netWorthMinor} />}
-      subtitle={note ?? t('snapshots.balanceCount', { count: lineCount })}
-      tags={
-        snapshot.isIncomplete && (
-          <Tag
-            label={t('snapshots.incomplete')}
-            tone="warning"
-            icon={CircleAlert}
-          />
-        )
-      }
-      trailing={
-        changeMinor !== null && (
-          <ChangeText
-            amountMinor={changeMinor}
-            variant="body"
-            weight="medium"
-          />
-        )
+      title={
+        <View style={styles.content}>
+          <View style={styles.summary}>
+            <AmountText amountMinor={snapshot.netWorthMinor} />
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {note ?? t('snapshots.balanceCount', { count: lineCount })}
+            </AppText>
+          </View>
+          {snapshot.isIncomplete && <IncompleteTag />}
+          {changeMinor !== null && (
+            <ChangeText
+              amountMinor={changeMinor}
+              variant="body"
+              weight="medium"
+            />
+          )}
+        </View>
       }
       hasChevron
       onPress={() => navigation.navigate('SnapshotDetail', { snapshotId: id })}
@@ -72,5 +69,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceStrong,
   },
+  // The change wraps below the net worth instead of squeezing it.
+  content: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xxs,
+  },
+  summary: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
   day: { fontSize: 18 },
 }));

@@ -9,6 +9,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CardSegment } from '../../components/CardSegment';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ExclusionBanner } from '../../components/rates/ExclusionBanner';
@@ -25,7 +26,6 @@ import {
 import { spacing } from '../../styles/tokens';
 import { useDeleteEntry } from '../entry/useDeleteEntry';
 import { useEntrySheet } from '../entry/useEntrySheet';
-import { CardSegment } from './CardSegment';
 import { DayHeader, DaySkeleton, UpcomingHeader } from './GroupHeaders';
 import { NoMatches, NoTransactions } from './ListEmptyStates';
 import {

@@ -80,6 +80,7 @@ export const snapshots: typeof english = {
     },
     edit: '{{name}} bearbeiten',
     amount: 'Betrag für {{name}}',
+    amountPlaceholder: 'Betrag',
     showAmount: 'Betrag für {{name}} anzeigen und bearbeiten',
     currency: 'Währung für {{name}}: {{currency}}',
     label: 'Bezeichnung',

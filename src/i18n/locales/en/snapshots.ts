@@ -14,7 +14,7 @@ export const snapshots = {
     updated_other: 'Last updated {{count, integer}} days ago',
     emptyTitle: 'No snapshots yet',
     emptyMessage:
-      'A snapshot records your balances on one day. One a month is enough to see where you’re heading.',
+      'A snapshot records your balances on one day. One a month is enough to see the trend.',
     secondSnapshotHint:
       'Your next snapshot starts from these balances, so you only type what changed.',
   },
@@ -78,6 +78,7 @@ export const snapshots = {
     },
     edit: 'Edit {{name}}',
     amount: 'Amount for {{name}}',
+    amountPlaceholder: 'Amount',
     showAmount: 'Show and edit the amount for {{name}}',
     currency: 'Currency for {{name}}: {{currency}}',
     label: 'Label',

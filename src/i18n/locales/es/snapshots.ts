@@ -80,6 +80,7 @@ export const snapshots: typeof english = {
     },
     edit: 'Editar {{name}}',
     amount: 'Importe de {{name}}',
+    amountPlaceholder: 'Importe',
     showAmount: 'Mostrar y editar el importe de {{name}}',
     currency: 'Moneda de {{name}}: {{currency}}',
     label: 'Etiqueta',

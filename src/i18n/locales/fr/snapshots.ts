@@ -78,6 +78,7 @@ export const snapshots: typeof english = {
     },
     edit: 'Modifier {{name}}',
     amount: 'Montant pour {{name}}',
+    amountPlaceholder: 'Montant',
     showAmount: 'Afficher et modifier le montant pour {{name}}',
     currency: 'Devise pour {{name}} : {{currency}}',
     label: 'Libellé',

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider } from '../../components/Divider';
-import { radii, spacing } from '../../styles/tokens';
-import { createThemedStyles } from '../../styles/useTheme';
+import { Divider } from './Divider';
+import { radii, spacing } from '../styles/tokens';
+import { createThemedStyles } from '../styles/useTheme';
 
 export interface CardSegmentProps {
   isFirst: boolean;
