@@ -85,8 +85,10 @@ test('new entry', async ({ app, page, t, viewport, captureScreen }) => {
   await app.pressButton(t('entry.currencyLabel', { currency: 'EUR' }));
   await app.pickCurrency('USD');
   await captureScreen('entry-converted');
-  // What a decimal pad of 290 points leaves of the display.
-  await captureScreen('entry-above-keypad', { height: viewport.height - 290 });
+  // A decimal pad covers about a third of the display.
+  await captureScreen('entry-above-keypad', {
+    height: Math.round(viewport.height * 0.65),
+  });
   await app.pressButton(t('entry.currencyLabel', { currency: 'USD' }));
   await app.pickCurrency('CHF');
   await app.setSwitches({ database: 'failingWrites' });

@@ -14,6 +14,8 @@ export interface ListRowProps extends Omit<
   subtitle?: string;
   /** Shown after the subtitle. */
   tags?: ReactNode;
+  /** A line of its own below the rest of the row. */
+  footer?: ReactNode;
   leading?: ReactNode;
   /** Stacked and aligned to the right. */
   trailing?: ReactNode;
@@ -24,6 +26,7 @@ export function ListRow({
   title,
   subtitle,
   tags,
+  footer,
   leading,
   trailing,
   hasChevron,
@@ -60,14 +63,16 @@ export function ListRow({
           <Icon icon={ChevronRight} size={18} color="textSecondary" />
         </View>
       )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
     </>
   );
+  const rowStyle = [styles.row, footer ? styles.rowWithFooter : null];
   return touchableProps.onPress ? (
-    <Touchable {...touchableProps} style={styles.row}>
+    <Touchable {...touchableProps} style={rowStyle}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={rowStyle}>{content}</View>
   );
 }
 
@@ -79,6 +84,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: 10,
   },
+  rowWithFooter: { flexWrap: 'wrap', rowGap: 2 },
+  footer: { width: '100%' },
   text: { flex: 1 },
   details: {
     flexDirection: 'row',

@@ -1,18 +1,23 @@
+import type { TFunction } from 'i18next';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CalendarDate } from '../domain/calendarDate';
 import { isRatePending } from '../domain/exchangeRate';
 import { hasSeriesEnded } from '../domain/seriesEdit';
 import type { Transaction } from '../domain/transaction';
 import { useCategories } from '../hooks/useCategories';
+import { useCompactDisplay } from '../hooks/useCompactDisplay';
 import { useFormatter } from '../hooks/useFormatter';
 import { useAppSelector } from '../store/hooks';
 import { selectToday } from '../store/sessionSlice';
+import { spacing } from '../styles/tokens';
 import { AmountText } from './AmountText';
 import { AppText } from './AppText';
 import { CategoryBadge } from './CategoryBadge';
 import { ListRow, type ListRowProps } from './ListRow';
-import { Tag } from './Tag';
+import { Tag, type TagProps } from './Tag';
 
 /** A saved transaction, or an unsaved draft, which has no conversion. */
 export type TransactionRowFields = Pick<
@@ -41,6 +46,34 @@ export interface TransactionRowProps extends Pick<
   showsDate?: boolean;
 }
 
+const BADGE_SIZE = 40;
+
+function listTags(
+  {
+    date,
+    recurrence,
+    recurrenceEnd = null,
+    convertedMinor,
+    rateStatus = 'final',
+  }: TransactionRowFields,
+  today: CalendarDate,
+  t: TFunction,
+): TagProps[] {
+  const tags: TagProps[] = [];
+  if (recurrence !== 'none') {
+    const label = hasSeriesEnded({ date, recurrenceEnd }, today)
+      ? t('entry.series.ended')
+      : t(`entry.recurrences.${recurrence}`);
+    tags.push({ icon: Repeat, label });
+  }
+  if (isRatePending(rateStatus)) {
+    tags.push({ tone: 'warning', label: t('common.ratePending') });
+  } else if (convertedMinor === null) {
+    tags.push({ tone: 'warning', label: t('transactions.notInTotals') });
+  }
+  return tags;
+}
+
 export function TransactionRow({
   transaction,
   showsDate = false,
@@ -48,52 +81,32 @@ export function TransactionRow({
 }: TransactionRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatter();
+  const { isNarrow } = useCompactDisplay();
   const today = useAppSelector(selectToday);
   const category = useCategories().getCategory(transaction.categoryId);
-  const {
-    type,
-    amountMinor,
-    currency,
-    date,
-    recurrence,
-    recurrenceEnd = null,
-    convertedMinor,
-    displayCurrency,
-    rateStatus = 'final',
-  } = transaction;
+  const { type, amountMinor, currency, date, convertedMinor, displayCurrency } =
+    transaction;
 
   const title = transaction.note || category.displayName;
   const isConverted =
     typeof convertedMinor === 'number' && currency !== displayCurrency;
   const magnitudeMinor = isConverted ? convertedMinor : amountMinor;
-  const isPending = isRatePending(rateStatus);
+  const tags = listTags(transaction, today, t).map(tag => (
+    <Tag key={tag.label} {...tag} />
+  ));
+  // Beside the amount on a narrow phone, a tag would shrink until it is unreadable.
+  const hasTagLine = isNarrow && tags.length > 0;
 
   return (
     <ListRow
       {...rowProps}
-      leading={<CategoryBadge category={category} />}
+      leading={<CategoryBadge category={category} size={BADGE_SIZE} />}
       title={title}
       subtitle={
         title === category.displayName ? undefined : category.displayName
       }
-      tags={
-        <>
-          {recurrence !== 'none' && (
-            <Tag
-              icon={Repeat}
-              label={
-                hasSeriesEnded({ date, recurrenceEnd }, today)
-                  ? t('entry.series.ended')
-                  : t(`entry.recurrences.${recurrence}`)
-              }
-            />
-          )}
-          {isPending && <Tag tone="warning" label={t('common.ratePending')} />}
-          {!isPending && convertedMinor === null && (
-            <Tag tone="warning" label={t('transactions.notInTotals')} />
-          )}
-        </>
-      }
+      tags={!hasTagLine && tags}
+      footer={hasTagLine && <View style={styles.tagLine}>{tags}</View>}
       trailing={
         <>
           <AmountText
@@ -120,3 +133,12 @@ export function TransactionRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  tagLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xxs,
+    marginLeft: BADGE_SIZE + spacing.sm,
+  },
+});

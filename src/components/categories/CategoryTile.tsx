@@ -8,6 +8,7 @@ import { IconBadge } from '../IconBadge';
 import { Skeleton } from '../Skeleton';
 import { Touchable, type TouchableProps } from '../Touchable';
 import type { Category } from '../../domain/category';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { useServices } from '../../hooks/useServices';
 import { radii, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../styles/useTheme';
@@ -41,6 +42,7 @@ function Tile({
 }: TileProps): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
+  const { isNarrow } = useCompactDisplay();
   const isSingleLine = label.length <= MAX_SINGLE_LINE_LENGTH;
   return (
     <Touchable
@@ -56,7 +58,7 @@ function Tile({
         {badge}
       </View>
       <AppText
-        variant={isSingleLine ? 'caption' : 'label'}
+        variant={isSingleLine && !isNarrow ? 'caption' : 'label'}
         weight={isSelected ? 'bold' : 'regular'}
         align="center"
         shrinkToFit={isSingleLine}

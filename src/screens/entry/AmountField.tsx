@@ -12,6 +12,7 @@ import { Pill } from '../../components/Pill';
 import { applyAmountEdit } from '../../domain/amountInput';
 import { getCurrencySymbol } from '../../domain/currency';
 import { NO_BREAK_SPACE } from '../../domain/numberFormat';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
@@ -25,9 +26,10 @@ export interface AmountFieldProps {
 }
 
 const PLACEHOLDER = '0';
-const MAX_FONT_SIZE = 48;
+const REGULAR_SIZE = { maxFontSize: 48, height: 64 };
+/** Leaves room for the categories above the keypad of a short phone. */
+const COMPACT_SIZE = { maxFontSize: 36, height: 46 };
 const MIN_FONT_SIZE = 12;
-const FIELD_HEIGHT = 64;
 const CARET_WIDTH = 4;
 
 /** The large amount with its symbol and currency. An input can neither fit nor shrink to its text, so hidden copies size it. */
@@ -41,6 +43,9 @@ export function AmountField({
   const pickCurrency = useCurrencyPicker();
   const inputRef = useRef<TextInputHandle>(null);
   const [wasInitiallyEmpty] = useState(amountText === '');
+  const { maxFontSize, height } = useCompactDisplay().isShort
+    ? COMPACT_SIZE
+    : REGULAR_SIZE;
   const rowSize = useLayoutSize();
   const pillSize = useLayoutSize();
   const fullTextSize = useLayoutSize();
@@ -48,7 +53,7 @@ export function AmountField({
   // A currency without a symbol of its own is named by the pill alone.
   const symbol = getCurrencySymbol(currency).replace(currency, '');
   const prefix = numberFormat === '1,234.56' ? symbol : '';
-  const suffix = prefix === symbol ? '' : NO_BREAK_SPACE + symbol;
+  const suffix = symbol && !prefix ? NO_BREAK_SPACE + symbol : '';
   const visibleText = amountText || PLACEHOLDER;
 
   const availableWidth =
@@ -59,8 +64,9 @@ export function AmountField({
       : 1;
   const font = {
     fontFamily: fontFamilies.bold,
-    fontSize: Math.max(MIN_FONT_SIZE, Math.floor(MAX_FONT_SIZE * scale)),
+    fontSize: Math.max(MIN_FONT_SIZE, Math.floor(maxFontSize * scale)),
   };
+  const textStyle = { ...font, lineHeight: height };
   const textProps = {
     'aria-hidden': true,
     allowFontScaling: false,
@@ -76,13 +82,13 @@ export function AmountField({
   }
 
   return (
-    <View onLayout={rowSize.onLayout} style={styles.row}>
+    <View onLayout={rowSize.onLayout} style={[styles.row, { height }]}>
       <View style={styles.measurementArea}>
         <AppText
           {...textProps}
           weight="bold"
           onLayout={fullTextSize.onLayout}
-          style={styles.fullText}
+          style={{ fontSize: maxFontSize }}
         >
           {prefix + visibleText + suffix}
         </AppText>
@@ -93,11 +99,11 @@ export function AmountField({
         onPress={() => inputRef.current?.focus()}
         style={styles.amount}
       >
-        <AppText {...textProps} style={[font, styles.symbol]}>
+        <AppText {...textProps} style={[textStyle, styles.symbol]}>
           {prefix}
         </AppText>
         <View style={styles.inputFrame}>
-          <AppText {...textProps} style={[font, styles.sizingText]}>
+          <AppText {...textProps} style={[textStyle, styles.sizingText]}>
             {visibleText}
           </AppText>
           <AppTextInput
@@ -122,7 +128,7 @@ export function AmountField({
             style={[font, styles.input]}
           />
         </View>
-        <AppText {...textProps} style={[font, styles.symbol]}>
+        <AppText {...textProps} style={[textStyle, styles.symbol]}>
           {suffix}
         </AppText>
       </Pressable>
@@ -140,7 +146,6 @@ export function AmountField({
 
 const styles = StyleSheet.create({
   row: {
-    height: FIELD_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -155,15 +160,14 @@ const styles = StyleSheet.create({
     opacity: 0,
     pointerEvents: 'none',
   },
-  fullText: { fontSize: MAX_FONT_SIZE },
   amount: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
-  symbol: { flexShrink: 0, lineHeight: FIELD_HEIGHT },
+  symbol: { flexShrink: 0 },
   // The input draws a typed digit before the layout follows, and would scroll sideways without spare width.
   inputFrame: {
     flexShrink: 1,
-    paddingRight: MAX_FONT_SIZE,
-    marginRight: CARET_WIDTH - MAX_FONT_SIZE,
+    paddingRight: REGULAR_SIZE.maxFontSize,
+    marginRight: CARET_WIDTH - REGULAR_SIZE.maxFontSize,
   },
-  sizingText: { lineHeight: FIELD_HEIGHT, opacity: 0 },
+  sizingText: { opacity: 0 },
   input: { position: 'absolute', inset: 0, width: '100%' },
 });

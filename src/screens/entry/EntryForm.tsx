@@ -1,12 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { SheetBody } from '../../components/overlays/SheetBody';
 import type { EntryInput } from '../../domain/entryForm';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
@@ -44,6 +45,7 @@ export function EntryForm({
   const { formatAmountError, formatDate } = useFormatter();
   const getErrorMessage = useErrorMessage();
   const { displayCurrency } = useAppSelector(selectSettings);
+  const { isShort } = useCompactDisplay();
   const scroll = useFormScroll();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
@@ -63,6 +65,10 @@ export function EntryForm({
     setFailureMessage(null);
     if (input === null) {
       haptics.trigger('warning');
+      if (!errors.amount) {
+        // The keypad can cover the messages of the other fields.
+        Keyboard.dismiss();
+      }
       scroll.scrollToSection(
         errors.amount || errors.category ? 'top' : 'details',
       );
@@ -78,7 +84,7 @@ export function EntryForm({
   return (
     <SheetBody
       scrollViewRef={scroll.scrollViewRef}
-      contentStyle={styles.section}
+      contentStyle={isShort ? styles.compactSection : styles.section}
       footer={
         <>
           <SnapshotNotice date={date} />
@@ -143,4 +149,7 @@ export function EntryForm({
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  compactSection: { gap: spacing.xs },
+});
