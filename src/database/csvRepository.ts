@@ -1,6 +1,10 @@
-import type { DatedLine } from '../domain/csv/exportFormat';
+import { MAX_DATE, MIN_DATE, type DateRange } from '../domain/calendarDate';
+import type {
+  ExportedLine,
+  ExportedTransaction,
+} from '../domain/csv/exportFormat';
+import type { TransactionCursor } from '../domain/transaction';
 import type { SqlConnection } from '../services/database';
-import { CONVERSION_FIELDS } from './conversionRepository';
 
 export interface ExportCounts {
   snapshotCount: number;
@@ -8,9 +12,15 @@ export interface ExportCounts {
   transactionCount: number;
 }
 
-export interface PositionedLine extends DatedLine {
-  position: number;
+/** A page of a keyset query starts after `cursor`, the last row of the previous page. */
+export interface PageRequest<Row> {
+  cursor: Row | null;
+  limit: number;
 }
+
+export type LineRow = ExportedLine & { position: number; holdingId: string };
+
+export type TransactionRow = ExportedTransaction & TransactionCursor;
 
 export async function selectExportCounts(
   connection: SqlConnection,
@@ -23,18 +33,38 @@ export async function selectExportCounts(
   return counts;
 }
 
-/** The lines of all snapshots, oldest first, starting after `cursor`. */
-export function selectDatedLines(
+/** The lines of all snapshots, oldest first. */
+export function selectLineRows(
   connection: SqlConnection,
-  { cursor, limit }: { cursor: PositionedLine | null; limit: number },
-): Promise<PositionedLine[]> {
+  { cursor, limit }: PageRequest<LineRow>,
+): Promise<LineRow[]> {
   return connection.execute(
-    `SELECT snapshot_lines.id, position, snapshot_id AS snapshotId, date, note, holding_id AS holdingId,
-      category_id AS categoryId, kind, label, amount_minor AS amountMinor, currency, ${CONVERSION_FIELDS}
-    FROM snapshots
-    CROSS JOIN snapshot_lines ON snapshot_id = snapshots.id
-    CROSS JOIN categories ON categories.id = category_id
+    `SELECT date, position, note, holding_id AS holdingId, category_id AS categoryId, label,
+      amount_minor AS amountMinor, currency, converted_minor AS convertedMinor, rate_used AS rateUsed
+    FROM snapshots CROSS JOIN snapshot_lines ON snapshot_id = snapshots.id
     WHERE (date, position) > (?, ?) ORDER BY date, position LIMIT ?`,
-    [cursor?.date ?? '', cursor?.position ?? 0, limit],
+    [cursor?.date ?? MIN_DATE, cursor?.position ?? 0, limit],
+  );
+}
+
+/** Oldest first, upcoming ones included. */
+export function selectTransactionRows(
+  connection: SqlConnection,
+  { cursor, limit }: PageRequest<TransactionRow>,
+  { startDate = MIN_DATE, endDate = MAX_DATE }: Partial<DateRange> = {},
+): Promise<TransactionRow[]> {
+  return connection.execute(
+    `SELECT date, created_at AS createdAt, id, note, category_id AS categoryId,
+      amount_minor AS amountMinor, currency, converted_minor AS convertedMinor, rate_used AS rateUsed,
+      COALESCE((SELECT recurrence FROM series WHERE series.id = series_id), 'none') AS recurrence
+    FROM transactions
+    WHERE (date, created_at, id) > (?, ?, ?) AND date <= ? ORDER BY date, created_at, id LIMIT ?`,
+    [
+      cursor?.date ?? startDate,
+      cursor?.createdAt ?? '',
+      cursor?.id ?? '',
+      endDate,
+      limit,
+    ],
   );
 }

@@ -12,7 +12,7 @@ export interface KnownCategory {
 }
 
 /** Equal categories are the same object, so they can be compared and counted by identity. */
-export interface ImportCategory {
+export interface CsvCategory {
   /** `null` for a category that the import creates. */
   id: string | null;
   kind: CategoryKind;
@@ -20,10 +20,10 @@ export interface ImportCategory {
 }
 
 export interface CategoryMatcher {
-  getById(id: string): ImportCategory;
-  findByName(kind: CategoryKind, name: string): ImportCategory | undefined;
+  getById(id: string): CsvCategory;
+  findByName(kind: CategoryKind, name: string): CsvCategory | undefined;
   /** As `findByName`, but an unknown name becomes a category to create. */
-  resolveName(kind: CategoryKind, name: string): ImportCategory;
+  resolveName(kind: CategoryKind, name: string): CsvCategory;
 }
 
 function toNameKey(kind: CategoryKind, name: string): string {
@@ -36,7 +36,7 @@ export function createCategoryMatcher(
   const categoriesById = new Map(
     categories.map(category => [category.id, category]),
   );
-  const categoriesByName = new Map<string, ImportCategory>();
+  const categoriesByName = new Map<string, CsvCategory>();
   for (const category of categories) {
     category.presetNames.forEach(name =>
       categoriesByName.set(toNameKey(category.kind, name), category),

@@ -39,22 +39,19 @@ export const DEFAULT_CATEGORY_IDS = {
 const SAMPLE_CELL_COUNT = 200;
 const BRACKETED_SUFFIX = /\s*[([](?:in |en )?([^)\]]+)[)\]]$/i;
 
-/** Outside brackets a code must be in capitals, and is not trusted beside other capitals when it is also a word. */
-function isCurrencyToken(token: string, header: string): boolean {
-  const isWord =
-    /^(ALL|BOB|CUP|GEL|MAD|MOP|PEN|RON|SOS|TOP|TRY)$/.test(token) &&
-    header === header.toUpperCase();
-  return /[^a-z]/i.test(token)
-    ? listSymbolCurrencies(token).length > 0
-    : isCurrencyCode(token) && !isWord;
+/** Codes that are also words or first names. They count only in capitals and in brackets. */
+const WORD_LIKE_CODE = /^(all|amd|bob|cup|gel|mad|mop|pen|ron|sos|top|try)$/i;
+
+/** Abbreviations such as `R` or `Fr` count beside an amount, but in a header they could be anything. */
+function isCurrencyToken(token: string): boolean {
+  return /^[a-z]+$/i.test(token)
+    ? isCurrencyCode(token.toUpperCase()) && !WORD_LIKE_CODE.test(token)
+    : listSymbolCurrencies(token).length > 0;
 }
 
 function splitHeader(header: string): { label: string; symbol?: string } {
   const bracketedText = BRACKETED_SUFFIX.exec(header)?.[1] ?? '';
-  if (
-    listSymbolCurrencies(bracketedText).length > 0 &&
-    !/^[A-Z][a-z]*$/.test(bracketedText)
-  ) {
+  if (isCurrencyCode(bracketedText) || isCurrencyToken(bracketedText)) {
     return {
       label: header.replace(BRACKETED_SUFFIX, ''),
       symbol: bracketedText,
@@ -62,9 +59,7 @@ function splitHeader(header: string): { label: string; symbol?: string } {
   }
   return {
     label: header,
-    symbol: header
-      .split(/[\s_,/()[\]-]+/)
-      .find(token => isCurrencyToken(token, header)),
+    symbol: header.split(/[\s_,/()[\]-]+/).find(isCurrencyToken),
   };
 }
 

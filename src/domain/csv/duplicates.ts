@@ -1,4 +1,4 @@
-import type { ImportEntry } from './importEntries';
+import { getEntryDescription, type ImportEntry } from './importEntries';
 
 export type ComparableEntry = Pick<
   ImportEntry,
@@ -12,20 +12,13 @@ export interface DuplicateIndex {
   claimRecord(entry: ComparableEntry): boolean;
 }
 
-function toEntryKey({
-  date,
-  category,
-  label,
-  note,
-  amountMinor,
-  currency,
-}: ComparableEntry): string {
+function toEntryKey(entry: ComparableEntry): string {
+  const { date, category, amountMinor, currency } = entry;
   return JSON.stringify([
     date,
     category.kind,
     category.name,
-    label,
-    note,
+    getEntryDescription(entry),
     amountMinor,
     currency,
   ]);

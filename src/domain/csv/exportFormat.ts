@@ -2,18 +2,33 @@ import Papa from 'papaparse';
 import type { CalendarDate } from '../calendarDate';
 import type { Conversion } from '../exchangeRate';
 import { toDecimalText } from '../money';
-import type { SnapshotLine } from '../snapshot';
-import type { Transaction } from '../transaction';
+import type { Recurrence } from '../recurrence';
+import type { CsvCategory } from './categoryMatcher';
 import { FORMULA_PATTERN } from './formulaEscape';
 
 export const RECORD_TYPES = ['snapshots', 'transactions'] as const;
 
 export type RecordType = (typeof RECORD_TYPES)[number];
 
-/** A line with the date and note of its snapshot. */
-export interface DatedLine extends SnapshotLine {
+interface ExportedAmount extends Pick<
+  Conversion,
+  'convertedMinor' | 'rateUsed'
+> {
   date: CalendarDate;
+  categoryId: string;
+  amountMinor: number;
+  currency: string;
+}
+
+export interface ExportedLine extends ExportedAmount {
+  label: string;
+  /** The note of the line's snapshot. */
   note: string | null;
+}
+
+export interface ExportedTransaction extends ExportedAmount {
+  note: string;
+  recurrence: Recurrence;
 }
 
 const CONVERSION_HEADER = ['converted_amount', 'display_currency', 'rate'];
@@ -43,11 +58,10 @@ export const EXPORT_HEADERS: Record<RecordType, string[]> = {
 
 const LINE_BREAK = '\r\n';
 
-function toConversionCells({
-  convertedMinor,
-  displayCurrency,
-  rateUsed,
-}: Conversion): string[] {
+function toConversionCells(
+  { convertedMinor, rateUsed }: ExportedAmount,
+  displayCurrency: string,
+): string[] {
   return [
     convertedMinor === null
       ? ''
@@ -57,31 +71,36 @@ function toConversionCells({
   ];
 }
 
-export function toLineCells(line: DatedLine, categoryName: string): string[] {
+export function toLineCells(
+  line: ExportedLine,
+  category: CsvCategory,
+  displayCurrency: string,
+): string[] {
   return [
     line.date,
-    line.kind,
-    categoryName,
+    category.kind,
+    category.name,
     line.label,
     toDecimalText(line.amountMinor, line.currency),
     line.currency,
-    ...toConversionCells(line),
+    ...toConversionCells(line, displayCurrency),
     line.note ?? '',
   ];
 }
 
 export function toTransactionCells(
-  transaction: Transaction,
-  categoryName: string,
+  transaction: ExportedTransaction,
+  category: CsvCategory,
+  displayCurrency: string,
 ): string[] {
   return [
     transaction.date,
-    transaction.type,
+    category.kind,
     toDecimalText(transaction.amountMinor, transaction.currency),
     transaction.currency,
-    categoryName,
+    category.name,
     transaction.note,
-    ...toConversionCells(transaction),
+    ...toConversionCells(transaction, displayCurrency),
     transaction.recurrence,
   ];
 }

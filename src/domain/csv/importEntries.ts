@@ -7,7 +7,7 @@ import {
 import { isCurrencyCode } from '../currency';
 import { parseSignedAmount, type AmountError } from '../money';
 import { extractCurrencySymbol, listSymbolCurrencies } from './amountText';
-import type { CategoryMatcher, ImportCategory } from './categoryMatcher';
+import type { CategoryMatcher, CsvCategory } from './categoryMatcher';
 import type { Conventions } from './conventions';
 import type { RecordType } from './exportFormat';
 import type { RowProblem, RowProblemCause } from './importProblems';
@@ -18,7 +18,7 @@ import type { SourceEntry } from './sourceEntries';
 export interface ImportEntry {
   lineNumber: number;
   date: CalendarDate;
-  category: ImportCategory;
+  category: CsvCategory;
   label: string;
   note: string;
   amountMinor: number;
@@ -54,6 +54,15 @@ const AMOUNT_CAUSES: Record<AmountError, RowProblemCause> = {
 };
 
 const NUMBER_FORMATS = { point: '1,234.56', comma: '1.234,56' } as const;
+
+/** A line's label or a transaction's note. */
+export function getEntryDescription({
+  category,
+  label,
+  note,
+}: Pick<ImportEntry, 'category' | 'label' | 'note'>): string {
+  return RECORD_TYPE_BY_KIND[category.kind] === 'snapshots' ? label : note;
+}
 
 function isSignReversed(
   kind: CategoryKind,

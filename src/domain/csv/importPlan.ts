@@ -3,7 +3,6 @@ import {
   getLaterDate,
   MAX_DATE,
   MIN_DATE,
-  type CalendarDate,
   type DateRange,
 } from '../calendarDate';
 import {
@@ -13,7 +12,7 @@ import {
   type CategoryKind,
 } from '../category';
 import { groupBy, removeDuplicates } from '../collections';
-import type { ImportCategory } from './categoryMatcher';
+import type { CsvCategory } from './categoryMatcher';
 import { createDuplicateIndex, type ComparableEntry } from './duplicates';
 import type { RecordType } from './exportFormat';
 import type { ImportEntry } from './importEntries';
@@ -36,7 +35,7 @@ export interface ImportPlan extends Comparison {
   /** The transactions or snapshots that `entries` make up. */
   recordCount: number;
   dateRange: DateRange;
-  newCategories: ImportCategory[];
+  newCategories: CsvCategory[];
   reversedEntries: ImportEntry[];
   /** The first problem of each bad row, in the file's order. */
   problems: RowProblem[];
@@ -53,7 +52,7 @@ const NEW_CATEGORY_ICONS: Record<CategoryKind, CategoryIcon> = {
 export function getNewCategoryAppearance({
   kind,
   name,
-}: ImportCategory): Pick<Category, 'icon' | 'color'> {
+}: CsvCategory): Pick<Category, 'icon' | 'color'> {
   const colorIndex =
     (name.charCodeAt(0) + name.length) % CATEGORY_COLORS.length;
   return { icon: NEW_CATEGORY_ICONS[kind], color: CATEGORY_COLORS[colorIndex] };
@@ -73,8 +72,8 @@ function containsLines(
   entries: ImportEntry[],
 ): boolean {
   const index = createDuplicateIndex();
-  storedLines.forEach(line => index.addRecord({ ...line, note: '' }));
-  return entries.every(entry => index.claimRecord({ ...entry, note: '' }));
+  storedLines.forEach(index.addRecord);
+  return entries.every(index.claimRecord);
 }
 
 /** A snapshot is imported whole or not at all: one that lacked a line would state a wrong net worth. */
@@ -84,11 +83,7 @@ export function compareSnapshots(
   storedLines: ComparableEntry[],
 ): Comparison {
   const storedLinesByDate = groupBy(storedLines, line => line.date);
-  const incompleteDates = new Set<CalendarDate | null>(
-    problems
-      .filter(({ cause }) => cause !== 'duplicateDate')
-      .map(({ date }) => date),
-  );
+  const incompleteDates = new Set(problems.map(problem => problem.date));
   const comparison: Comparison = {
     entries: [],
     duplicateCount: 0,

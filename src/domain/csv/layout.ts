@@ -72,10 +72,9 @@ function findColumnIndexes({ cells }: CsvRow): Record<Field, number> {
 /** Whether the columns describe one record per row. A bank statement does, and must not pass for balances. */
 function hasRecordColumns({
   amount,
-  kind,
   category,
 }: Record<Field, number>): boolean {
-  return amount >= 0 || kind >= 0 || category >= 0;
+  return amount >= 0 || category >= 0;
 }
 
 function isNamedHeader(row: CsvRow): boolean {
@@ -106,8 +105,11 @@ function findLayout(rows: CsvRow[], delimiter: string): CsvLayout | null {
   const dataRows = rows.slice(rows.indexOf(header) + 1);
   const columnIndexes = findColumnIndexes(header);
   if (!hasRecordColumns(columnIndexes)) {
+    const hasNamedDates = dataRows.some(row =>
+      isDateText(getCell(row, columnIndexes.date)),
+    );
     const date =
-      columnIndexes.date >= 0
+      hasNamedDates || firstDataIndex < 0
         ? columnIndexes.date
         : rows[firstDataIndex].cells.findIndex(isDateText);
     return {

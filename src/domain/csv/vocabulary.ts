@@ -95,4 +95,5 @@ export const CATEGORY_PATTERNS: [PresetCategoryId, RegExp][] = [
     'asset-real-estate',
     /\b(house|home|flat|condo|haus|casa|piso)\b|ap+arte?ment|property|wohnung|immobil|vivienda|maison/,
   ],
+  ['asset-cash', /che(ck|qu)ing|current|everyday|cash|giro|corriente|courant/],
 ];

@@ -1,3 +1,4 @@
+import type { PageRequest } from '../../database/csvRepository';
 import { splitIntoBatches } from '../../domain/collections';
 import {
   BATCH_SIZE,
@@ -7,7 +8,7 @@ import {
 
 /** Passes each non-empty page of a keyset query to `onPage`, yielding to the event loop between pages. */
 export async function readPages<Row>(
-  selectPage: (page: { cursor: Row | null; limit: number }) => Promise<Row[]>,
+  selectPage: (page: PageRequest<Row>) => Promise<Row[]>,
   onPage: (rows: Row[], readCount: number) => void,
 ): Promise<void> {
   let readCount = 0;

@@ -1,8 +1,9 @@
 import {
-  selectDatedLines,
-  type PositionedLine,
+  selectLineRows,
+  selectTransactionRows,
+  type LineRow,
+  type TransactionRow,
 } from '../../database/csvRepository';
-import { selectTransactions } from '../../database/transactionRepository';
 import type { CategoryMatcher } from '../../domain/csv/categoryMatcher';
 import {
   createDuplicateIndex,
@@ -18,7 +19,6 @@ import {
   type ImportPlan,
 } from '../../domain/csv/importPlan';
 import type { RowProblem } from '../../domain/csv/importProblems';
-import type { Transaction } from '../../domain/transaction';
 import type { SqlConnection } from '../../services/database';
 import { mapInBatches, readPages } from './batches';
 
@@ -28,6 +28,20 @@ interface ParsedFile {
   problems: RowProblem[];
 }
 
+function toComparableEntry(
+  row: LineRow | TransactionRow,
+  matcher: CategoryMatcher,
+): ComparableEntry {
+  return {
+    date: row.date,
+    category: matcher.getById(row.categoryId),
+    label: 'label' in row ? row.label : '',
+    note: row.note ?? '',
+    amountMinor: row.amountMinor,
+    currency: row.currency,
+  };
+}
+
 async function compareTransactions(
   connection: SqlConnection,
   matcher: CategoryMatcher,
@@ -35,20 +49,10 @@ async function compareTransactions(
 ): Promise<Comparison> {
   const index = createDuplicateIndex();
   const dateRange = getDateRange(entries);
-  await readPages<Transaction>(
-    page => selectTransactions(connection, dateRange, page),
-    transactions =>
-      transactions.forEach(
-        ({ date, categoryId, note, amountMinor, currency }) =>
-          index.addRecord({
-            date,
-            category: matcher.getById(categoryId),
-            label: '',
-            note,
-            amountMinor,
-            currency,
-          }),
-      ),
+  await readPages<TransactionRow>(
+    page => selectTransactionRows(connection, page, dateRange),
+    rows =>
+      rows.forEach(row => index.addRecord(toComparableEntry(row, matcher))),
   );
   const duplicateFlags = await mapInBatches(entries, index.claimRecord);
   const newEntries = entries.filter(
@@ -67,16 +71,10 @@ async function loadStoredLines(
   matcher: CategoryMatcher,
 ): Promise<ComparableEntry[]> {
   const storedLines: ComparableEntry[] = [];
-  await readPages<PositionedLine>(
-    page => selectDatedLines(connection, page),
-    lines =>
-      lines.forEach(line =>
-        storedLines.push({
-          ...line,
-          category: matcher.getById(line.categoryId),
-          note: line.note ?? '',
-        }),
-      ),
+  await readPages<LineRow>(
+    page => selectLineRows(connection, page),
+    rows =>
+      storedLines.push(...rows.map(row => toComparableEntry(row, matcher))),
   );
   return storedLines;
 }

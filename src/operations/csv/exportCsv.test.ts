@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 import { createTestContext } from '../../../dev/testing/createTestContext';
+import { exportText } from '../../../dev/testing/csvFiles';
 import { saveManualRate } from '../rates';
 import { saveSnapshot } from '../snapshots';
 import { addTransactions } from '../transactions';
-import { exportCsv } from './exportCsv';
 
 const EXPENSE = {
   type: 'expense',
@@ -19,17 +19,12 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function exportText(recordType, language = 'en') {
-  await exportCsv(context, { recordType, language });
-  return context.services.fileSystem.getCachedFiles().at(-1).text;
-}
-
 async function exportTransactions(changes, language = 'en') {
   await addTransactions(
     context,
     changes.map(change => ({ ...EXPENSE, ...change })),
   );
-  return Papa.parse(await exportText('transactions', language), {
+  return Papa.parse(await exportText(context, 'transactions', language), {
     header: true,
     skipEmptyLines: true,
   }).data;
@@ -45,7 +40,7 @@ test('a transaction is exported with its conversion and recurrence', async () =>
     { ...EXPENSE, currency: 'USD', note: 'Veg box', recurrence: 'monthly' },
   ]);
 
-  expect(await exportText('transactions')).toBe(
+  expect(await exportText(context, 'transactions')).toBe(
     '\ufeffdate,type,amount,currency,category,note,converted_amount,display_currency,rate,recurrence\r\n' +
       '2026-12-01,expense,12.50,USD,Groceries,Veg box,11.25,EUR,0.9,monthly\r\n',
   );
@@ -70,7 +65,7 @@ test('snapshots are exported oldest first, one row per line', async () => {
   });
   await saveSnapshot(context, { date: '2026-11-01', lines: [cash] });
 
-  expect(await exportText('snapshots')).toBe(
+  expect(await exportText(context, 'snapshots')).toBe(
     '\ufeffdate,kind,category,label,amount,currency,converted_amount,display_currency,rate,note\r\n' +
       '2026-11-01,asset,Cash,Everyday,3093.63,EUR,3093.63,EUR,1,\r\n' +
       '2026-12-01,liability,Loans,,500.00,EUR,500.00,EUR,1,Bonus\r\n' +
@@ -122,7 +117,7 @@ test('export works while writes are blocked', async () => {
   await addTransactions(context, [EXPENSE]);
   context.database.setWritesBlocked(true);
 
-  expect(await exportText('transactions')).toContain(
+  expect(await exportText(context, 'transactions')).toContain(
     '2026-12-01,expense,12.50',
   );
 });

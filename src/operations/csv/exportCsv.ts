@@ -1,10 +1,12 @@
 import {
-  selectDatedLines,
   selectExportCounts,
+  selectLineRows,
+  selectTransactionRows,
   type ExportCounts,
-  type PositionedLine,
+  type LineRow,
+  type TransactionRow,
 } from '../../database/csvRepository';
-import { selectTransactions } from '../../database/transactionRepository';
+import { selectDisplayCurrency } from '../../database/ledgerRepository';
 import {
   buildExportText,
   serializeRows,
@@ -13,7 +15,6 @@ import {
   type RecordType,
 } from '../../domain/csv/exportFormat';
 import type { Language } from '../../domain/language';
-import type { Transaction } from '../../domain/transaction';
 import type { SqlConnection } from '../../services/database';
 import { getCurrentDate, type OperationContext } from '../context';
 import type { ProgressListener } from '../progress';
@@ -32,30 +33,29 @@ async function serializeRecords(
   { recordType, language, onProgress }: ExportRequest,
 ): Promise<string> {
   const { lineCount, transactionCount } = await selectExportCounts(connection);
-  const matcher = await loadCategoryMatcher(connection, language);
-  const getName = (id: string): string => matcher.getById(id).name;
+  const displayCurrency = await selectDisplayCurrency(connection);
+  const { getById } = await loadCategoryMatcher(connection, language);
   const chunks: string[] = [];
 
   if (recordType === 'snapshots') {
-    await readPages<PositionedLine>(
-      page => selectDatedLines(connection, page),
-      (lines, readCount) => {
-        const rows = lines.map(line =>
-          toLineCells(line, getName(line.categoryId)),
+    await readPages<LineRow>(
+      page => selectLineRows(connection, page),
+      (rows, readCount) => {
+        const cells = rows.map(row =>
+          toLineCells(row, getById(row.categoryId), displayCurrency),
         );
-        chunks.push(serializeRows(rows));
+        chunks.push(serializeRows(cells));
         onProgress?.(readCount / lineCount);
       },
     );
   } else {
-    await readPages<Transaction>(
-      page => selectTransactions(connection, {}, page),
-      (transactions, readCount) => {
-        const rows = transactions.map(transaction =>
-          toTransactionCells(transaction, getName(transaction.categoryId)),
+    await readPages<TransactionRow>(
+      page => selectTransactionRows(connection, page),
+      (rows, readCount) => {
+        const cells = rows.map(row =>
+          toTransactionCells(row, getById(row.categoryId), displayCurrency),
         );
-        // The query returns the newest first, and the file lists the oldest first.
-        chunks.unshift(serializeRows(rows.reverse()));
+        chunks.push(serializeRows(cells));
         onProgress?.(readCount / transactionCount);
       },
     );

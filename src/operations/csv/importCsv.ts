@@ -1,10 +1,13 @@
 import { upsertCategories } from '../../database/categoryRepository';
+import { selectLineRows, type LineRow } from '../../database/csvRepository';
+import { insertLines } from '../../database/snapshotLineRepository';
+import { upsertSnapshots } from '../../database/snapshotRepository';
 import {
-  selectDatedLines,
-  type PositionedLine,
-} from '../../database/csvRepository';
-import { groupBy, removeDuplicates } from '../../domain/collections';
-import type { ImportCategory } from '../../domain/csv/categoryMatcher';
+  groupBy,
+  removeDuplicates,
+  splitIntoBatches,
+} from '../../domain/collections';
+import type { CsvCategory } from '../../domain/csv/categoryMatcher';
 import { createHoldingIndex } from '../../domain/csv/holdings';
 import type { ImportEntry } from '../../domain/csv/importEntries';
 import {
@@ -15,9 +18,9 @@ import type { Language } from '../../domain/language';
 import type { TransactionInput } from '../../domain/transaction';
 import type { SqlConnection } from '../../services/database';
 import { getCurrentTimestamp, type OperationContext } from '../context';
+import { convertRecords } from '../conversion';
 import { createId } from '../createId';
 import { yieldToEventLoop, type ProgressListener } from '../progress';
-import { writeSnapshot } from '../snapshots';
 import { writeTransactions } from '../transactions';
 import { mapInBatches, readPages } from './batches';
 import { compareWithLedger } from './compareWithLedger';
@@ -39,17 +42,17 @@ export interface ImportResult extends Pick<
 interface ImportWriter {
   context: OperationContext;
   connection: SqlConnection;
-  getCategoryId(category: ImportCategory): string;
+  getCategoryId(category: CsvCategory): string;
   onProgress?: ProgressListener;
 }
 
-const SNAPSHOTS_PER_BATCH = 25;
+const SNAPSHOTS_PER_BATCH = 100;
 
 /** Returns the id of each of `categories`. */
 async function createCategories(
   context: OperationContext,
   connection: SqlConnection,
-  categories: ImportCategory[],
+  categories: CsvCategory[],
 ): Promise<string[]> {
   const records = categories.map(category => ({
     ...category,
@@ -63,38 +66,51 @@ async function createCategories(
   return records.map(record => record.id);
 }
 
+/** An export repeats a snapshot's note on each of its rows; differing notes are all kept. */
+function mergeNotes(entries: ImportEntry[]): string | null {
+  const notes = removeDuplicates(entries.map(entry => entry.note));
+  return notes.filter(Boolean).join('\n') || null;
+}
+
 async function importSnapshots(
   { context, connection, getCategoryId, onProgress }: ImportWriter,
   entries: ImportEntry[],
 ): Promise<void> {
   const holdings = createHoldingIndex(createId);
-  await readPages<PositionedLine>(
-    page => selectDatedLines(connection, page),
+  await readPages<LineRow>(
+    page => selectLineRows(connection, page),
     lines => lines.forEach(holdings.addStoredLine),
   );
-  const snapshots = [...groupBy(entries, entry => entry.date)];
-  for (const [index, [date, dateEntries]] of snapshots.entries()) {
-    const lines = dateEntries.map(
-      ({ category, label, amountMinor, currency }) => ({
-        categoryId: getCategoryId(category),
-        label,
-        amountMinor,
-        currency,
-      }),
-    );
-    // An export repeats a snapshot's note on each of its rows.
-    const notes = removeDuplicates(dateEntries.map(entry => entry.note)).filter(
-      Boolean,
-    );
-    await writeSnapshot(context, connection, {
+  const createdAt = getCurrentTimestamp(context);
+  const batches = splitIntoBatches(
+    [...groupBy(entries, entry => entry.date)],
+    SNAPSHOTS_PER_BATCH,
+  );
+  for (const [batchIndex, batch] of batches.entries()) {
+    const snapshots = batch.map(([date, dateEntries]) => ({
+      id: createId(),
       date,
-      note: notes.join('\n'),
-      lines: holdings.assignHoldingIds(lines),
-    });
-    if (index % SNAPSHOTS_PER_BATCH === 0) {
-      onProgress?.((index + 1) / snapshots.length);
-      await yieldToEventLoop();
-    }
+      note: mergeNotes(dateEntries),
+      createdAt,
+      updatedAt: createdAt,
+    }));
+    const lines = batch.flatMap(([, dateEntries], index) =>
+      holdings.assignHoldingIds(
+        dateEntries.map(({ date, category, label, amountMinor, currency }) => ({
+          id: createId(),
+          snapshotId: snapshots[index].id,
+          categoryId: getCategoryId(category),
+          date,
+          label,
+          amountMinor,
+          currency,
+        })),
+      ),
+    );
+    await upsertSnapshots(connection, snapshots);
+    await insertLines(connection, await convertRecords(connection, lines));
+    onProgress?.((batchIndex + 1) / batches.length);
+    await yieldToEventLoop();
   }
 }
 
@@ -121,6 +137,7 @@ export function importCsv(
   context: OperationContext,
   { plan: previewedPlan, language, onProgress }: ImportRequest,
 ): Promise<ImportResult> {
+  onProgress?.(0);
   return context.database.write(async connection => {
     // A series may have generated one of the file's transactions since the preview.
     const {

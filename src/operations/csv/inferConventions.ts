@@ -18,6 +18,16 @@ import { mapInBatches, scaleProgress } from './batches';
 
 const EXPORTED_AMOUNT = /^\d+(\.\d+)?$/;
 
+/** The first entry with each text. */
+function listDistinctEntries(
+  entries: SourceEntry[],
+  field: 'dateText' | 'amountText',
+): SourceEntry[] {
+  return [...groupBy(entries, entry => entry[field]).values()].map(
+    ([firstEntry]) => firstEntry,
+  );
+}
+
 /** Works out how a file is written, and lists what only its owner can say. */
 export async function inferConventions(
   layout: CsvLayout,
@@ -25,9 +35,7 @@ export async function inferConventions(
   today: CalendarDate,
   onProgress: ProgressListener,
 ): Promise<{ conventions: Conventions; questions: Question[] }> {
-  const dateEntries = [
-    ...groupBy(entries, entry => entry.dateText).values(),
-  ].map(([firstEntry]) => firstEntry);
+  const dateEntries = listDistinctEntries(entries, 'dateText');
   // An export always has decimal points and no signs, so its 7.125 dinars raise no question.
   const isExport =
     hasExportHeader(layout) &&
@@ -45,7 +53,7 @@ export async function inferConventions(
   const decimalSeparator = inferFromCells(
     'decimalSeparator',
     await mapInBatches(
-      amountEntries,
+      listDistinctEntries(amountEntries, 'amountText'),
       readDecimalSeparators,
       scaleProgress(onProgress, 0, 0.7),
     ),
@@ -74,8 +82,8 @@ export async function inferConventions(
       dateOrder,
       monthDay,
       decimalSeparator,
-      debitSign,
       blankBalance,
+      debitSign,
     ].flatMap(({ question }) => question ?? []),
   };
 }

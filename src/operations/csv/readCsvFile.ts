@@ -54,6 +54,7 @@ export async function readCsvFile(
   context: OperationContext,
   { file, language, onProgress }: ReadRequest,
 ): Promise<CsvSource | FileProblem> {
+  onProgress?.(0);
   const text = await readText(file);
   if (typeof text !== 'string') {
     return text;

@@ -1,9 +1,12 @@
+import Layers from 'lucide-react-native/icons/layers';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RowGroup } from '../../components/RowGroup';
@@ -12,11 +15,15 @@ import { RECORD_TYPES, type RecordType } from '../../domain/csv/exportFormat';
 import { shareCsvExport } from '../../store/csvExportApi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
-import { RecordTypeBadge } from './RecordTypeBadge';
 
 export interface ExportOptionsProps {
   counts: ExportCounts;
 }
+
+const BADGES = {
+  snapshots: { icon: Layers, color: 'violet' },
+  transactions: { icon: ReceiptText, color: 'cyan' },
+} as const;
 
 export function ExportOptions({ counts }: ExportOptionsProps): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +69,7 @@ export function ExportOptions({ counts }: ExportOptionsProps): ReactElement {
           return (
             <ListRow
               key={recordType}
-              leading={<RecordTypeBadge recordType={recordType} />}
+              leading={<IconBadge {...BADGES[recordType]} />}
               title={title}
               subtitle={isEmpty ? t('csvExport.noRecords') : summary}
               trailing={<Icon icon={Share} />}

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { CategoryBadge } from '../../components/CategoryBadge';
 import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
-import type { ImportEntry } from '../../domain/csv/importEntries';
+import {
+  getEntryDescription,
+  type ImportEntry,
+} from '../../domain/csv/importEntries';
 import { getNewCategoryAppearance } from '../../domain/csv/importPlan';
-import { isDebitKind, RECORD_TYPE_BY_KIND } from '../../domain/csv/kinds';
+import { isDebitKind } from '../../domain/csv/kinds';
 import { useCategories } from '../../hooks/useCategories';
 import { useFormatter } from '../../hooks/useFormatter';
+import { spacing } from '../../styles/tokens';
 
 export interface EntryRowProps {
   entry: ImportEntry;
@@ -21,10 +26,10 @@ export function EntryRow({ entry }: EntryRowProps): ReactElement {
   const { formatDate } = useFormatter();
   const { getCategory } = useCategories();
   const { category, amountMinor, lineNumber, reversedAmountText } = entry;
-  const description =
-    RECORD_TYPE_BY_KIND[category.kind] === 'snapshots'
-      ? entry.label
-      : entry.note;
+  const description = getEntryDescription(entry);
+  const classification = description
+    ? category.name
+    : t(`csvImport.kinds.${category.kind}`);
   return (
     <ListRow
       leading={
@@ -36,10 +41,21 @@ export function EntryRow({ entry }: EntryRowProps): ReactElement {
           }
         />
       }
-      title={description || category.name}
-      subtitle={
-        description ? category.name : t(`csvImport.kinds.${category.kind}`)
+      title={
+        <View style={styles.title}>
+          <AppText weight="medium" numberOfLines={2} style={styles.description}>
+            {description || category.name}
+          </AppText>
+          <AmountText
+            amountMinor={
+              isDebitKind(category.kind) ? -amountMinor : amountMinor
+            }
+            currency={entry.currency}
+            isAlwaysVisible
+          />
+        </View>
       }
+      subtitle={`${formatDate(entry.date, 'medium')} · ${classification}`}
       tags={
         reversedAmountText !== null && (
           <Tag
@@ -51,20 +67,17 @@ export function EntryRow({ entry }: EntryRowProps): ReactElement {
           />
         )
       }
-      trailing={
-        <>
-          <AmountText
-            amountMinor={
-              isDebitKind(category.kind) ? -amountMinor : amountMinor
-            }
-            currency={entry.currency}
-            isAlwaysVisible
-          />
-          <AppText variant="caption" color="textSecondary" shrinkToFit>
-            {formatDate(entry.date, 'medium')}
-          </AppText>
-        </>
-      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  description: { flexShrink: 1 },
+});

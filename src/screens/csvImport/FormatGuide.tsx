@@ -64,7 +64,11 @@ export function FormatGuide(): ReactElement {
       />
       <Card style={styles.card}>
         <ExampleTable rows={examples[format]} />
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={styles.description}
+        >
           {t(`csvImport.formats.${format}.description`)}
         </AppText>
       </Card>
@@ -72,4 +76,7 @@ export function FormatGuide(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
+  description: { padding: spacing.xs, paddingTop: spacing.sm },
+});

@@ -1,8 +1,11 @@
+import FileCheck from 'lucide-react-native/icons/file-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
 import { Gradient } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
 import type { ImportPlan } from '../../domain/csv/importPlan';
@@ -25,7 +28,15 @@ export function PlanSummary({
 }: PlanSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
-  const hasRecords = plan.recordCount > 0;
+  if (plan.recordCount === 0) {
+    return (
+      <EmptyState
+        icon={plan.problems.length > 0 ? FileX : FileCheck}
+        title={t('csvImport.preview.nothingNew')}
+        message={fileName}
+      />
+    );
+  }
   return (
     <View style={styles.card}>
       <Gradient name="header" />
@@ -43,15 +54,9 @@ export function PlanSummary({
         </AppText>
       </View>
       <AppText role="heading" variant="title" color="onHeader" shrinkToFit>
-        {hasRecords
-          ? t(COUNT_KEYS[plan.recordType], { count: plan.recordCount })
-          : t('csvImport.preview.nothingNew')}
+        {t(COUNT_KEYS[plan.recordType], { count: plan.recordCount })}{' '}
       </AppText>
-      <AppText color="onHeader">
-        {hasRecords
-          ? formatDateRange(plan.dateRange)
-          : t('csvImport.preview.nothingNewNote')}
-      </AppText>
+      <AppText color="onHeader">{formatDateRange(plan.dateRange)} </AppText>
     </View>
   );
 }

@@ -81,5 +81,5 @@ export function PreviewSection<Item>({
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter },
-  note: { paddingHorizontal: spacing.md, marginBottom: spacing.xxs },
+  note: { marginBottom: spacing.xs },
 });

@@ -40,6 +40,10 @@ export function QuestionsStep({
     flow.showStep({ name: 'questions', preview, draft: { ...draft, answers } });
   }
 
+  const unansweredCount = preview.questions.filter(
+    question => !getAnswer(question),
+  ).length;
+
   return (
     <>
       <ScreenScrollView>
@@ -79,8 +83,12 @@ export function QuestionsStep({
         ))}
       </ScreenScrollView>
       <TaskFooter
-        label={t('common.continue')}
-        isDisabled={!preview.questions.every(getAnswer)}
+        label={
+          unansweredCount > 0
+            ? t('csvImport.questions.remaining', { count: unansweredCount })
+            : t('common.continue')
+        }
+        isDisabled={unansweredCount > 0}
         progressLabel={t('csvImport.progress.reading')}
         runTask={onProgress => flow.previewDraft(draft, onProgress)}
       />

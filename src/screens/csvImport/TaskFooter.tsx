@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { ProgressListener } from '../../operations/progress';
+import { spacing } from '../../styles/tokens';
 
 export interface TaskFooterProps extends Pick<
   ButtonProps,
@@ -43,7 +45,7 @@ export function TaskFooter({
   }
 
   return (
-    <Footer isRaised>
+    <Footer isRaised style={styles.footer}>
       {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
       {isSlow && progress !== null && (
         <ProgressBar label={progressLabel} fraction={progress} />
@@ -52,3 +54,5 @@ export function TaskFooter({
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: spacing.sm } });

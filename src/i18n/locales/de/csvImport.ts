@@ -74,7 +74,7 @@ export const csvImport: typeof english = {
       '„{{value}}“ liegt in der Zukunft. Das geht bei einem Stand nicht.',
     invalidAmount: '„{{value}}“ ist kein Betrag. Schreibe eine einfache Zahl.',
     invalidCurrency: '„{{value}}“ ist kein unterstützter Währungscode wie EUR.',
-    invalidDate: '„{{value}}“ ist kein Datum wie 2025-01-31.',
+    invalidDate: '„{{value}}“ ist kein gültiges Datum.',
     invalidKind:
       'Die Art muss „asset“ oder „liability“ sein, nicht „{{value}}“.',
     invalidType:
@@ -105,6 +105,8 @@ export const csvImport: typeof english = {
     title: 'Zu dieser Datei',
     message:
       'Manche Zellen lassen sich unterschiedlich lesen. Jede Antwort gilt für die ganze Datei.',
+    remaining_one: 'Noch {{count, integer}} Frage offen',
+    remaining_other: 'Noch {{count, integer}} Fragen offen',
   },
   prompts: {
     dateOrder: 'Welches Datum ist „{{value}}“?',
@@ -118,8 +120,8 @@ export const csvImport: typeof english = {
     YMD: 'Jahr zuerst',
     first: 'Erster Tag des Monats',
     last: 'Letzter Tag des Monats',
-    point: 'Dezimalpunkt',
-    comma: 'Dezimalkomma',
+    point: 'Zahlen wie 1,234.56',
+    comma: 'Zahlen wie 1.234,56',
     integer: '{{value}} als ganze Zahl',
     fraction: '{{value}} mit drei Nachkommastellen',
     unchanged: 'Leer heißt unverändert',

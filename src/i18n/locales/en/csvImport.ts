@@ -72,7 +72,7 @@ export const csvImport = {
     invalidAmount: '“{{value}}” isn’t an amount. Write a plain number.',
     invalidCurrency:
       '“{{value}}” isn’t a supported currency code, such as EUR.',
-    invalidDate: '“{{value}}” isn’t a date, such as 2025-01-31.',
+    invalidDate: '“{{value}}” isn’t a calendar date.',
     invalidKind: 'The kind must be “asset” or “liability”, not “{{value}}”.',
     invalidType: 'The type must be “income” or “expense”, not “{{value}}”.',
     tooManyDecimals: '“{{value}}” has more decimals than {{currency}} has.',
@@ -101,6 +101,8 @@ export const csvImport = {
     title: 'About this file',
     message:
       'Some cells can be read in more than one way. Each answer applies to the whole file.',
+    remaining_one: '{{count, integer}} question to answer',
+    remaining_other: '{{count, integer}} questions to answer',
   },
   prompts: {
     dateOrder: 'Which date is “{{value}}”?',
@@ -114,8 +116,8 @@ export const csvImport = {
     YMD: 'Year first',
     first: 'First day of the month',
     last: 'Last day of the month',
-    point: 'Decimal point',
-    comma: 'Decimal comma',
+    point: 'Numbers like 1,234.56',
+    comma: 'Numbers like 1.234,56',
     integer: '{{value}}, a whole number',
     fraction: '{{value}}, with three decimals',
     unchanged: 'Blank means unchanged',

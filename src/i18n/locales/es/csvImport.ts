@@ -75,7 +75,7 @@ export const csvImport: typeof english = {
     invalidAmount: '«{{value}}» no es un importe. Escribe un número simple.',
     invalidCurrency:
       '«{{value}}» no es un código de moneda admitido, como EUR.',
-    invalidDate: '«{{value}}» no es una fecha, como 2025-01-31.',
+    invalidDate: '«{{value}}» no es una fecha válida.',
     invalidKind: 'El tipo debe ser «asset» o «liability», no «{{value}}».',
     invalidType: 'El tipo debe ser «income» o «expense», no «{{value}}».',
     tooManyDecimals:
@@ -105,6 +105,8 @@ export const csvImport: typeof english = {
     title: 'Sobre este archivo',
     message:
       'Algunas celdas se pueden leer de varias formas. Cada respuesta vale para todo el archivo.',
+    remaining_one: 'Falta {{count, integer}} pregunta',
+    remaining_other: 'Faltan {{count, integer}} preguntas',
   },
   prompts: {
     dateOrder: '¿Qué fecha es «{{value}}»?',
@@ -118,8 +120,8 @@ export const csvImport: typeof english = {
     YMD: 'Primero el año',
     first: 'Primer día del mes',
     last: 'Último día del mes',
-    point: 'Punto decimal',
-    comma: 'Coma decimal',
+    point: 'Números como 1,234.56',
+    comma: 'Números como 1.234,56',
     integer: '{{value}}, un número entero',
     fraction: '{{value}}, con tres decimales',
     unchanged: 'Vacío es sin cambios',

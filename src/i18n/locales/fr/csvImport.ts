@@ -76,7 +76,7 @@ export const csvImport: typeof english = {
       '« {{value}} » n’est pas un montant. Écrivez un nombre simple.',
     invalidCurrency:
       '« {{value}} » n’est pas un code de devise accepté, comme EUR.',
-    invalidDate: '« {{value}} » n’est pas une date, comme 2025-01-31.',
+    invalidDate: '« {{value}} » n’est pas une date valide.',
     invalidKind:
       'Le type doit être « asset » ou « liability », pas « {{value}} ».',
     invalidType:
@@ -108,6 +108,8 @@ export const csvImport: typeof english = {
     title: 'À propos du fichier',
     message:
       'Certaines cellules se lisent de plusieurs façons. Chaque réponse vaut pour tout le fichier.',
+    remaining_one: 'Encore {{count, integer}} question',
+    remaining_other: 'Encore {{count, integer}} questions',
   },
   prompts: {
     dateOrder: 'Quelle date est « {{value}} » ?',
@@ -121,8 +123,8 @@ export const csvImport: typeof english = {
     YMD: 'Année en premier',
     first: 'Premier jour du mois',
     last: 'Dernier jour du mois',
-    point: 'Point décimal',
-    comma: 'Virgule décimale',
+    point: 'Nombres comme 1,234.56',
+    comma: 'Nombres comme 1.234,56',
     integer: '{{value}}, un nombre entier',
     fraction: '{{value}}, avec trois décimales',
     unchanged: 'Vide signifie inchangé',
