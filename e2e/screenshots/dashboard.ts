@@ -14,6 +14,7 @@ test('dashboard', async ({ app, page, t, captureScreen }) => {
   await app.pressButton(new RegExp(t('dashboard.netWorth.estimate')));
   await captureScreen('dashboard-estimate-sum');
   await app.pressBack();
+  await app.waitForAnimations();
   await app.pressButton(t('dashboard.header.hideAmounts'));
   await captureScreen('dashboard-hidden-amounts');
 });

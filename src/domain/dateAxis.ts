@@ -12,7 +12,7 @@ export interface DateTick {
 }
 
 /** The width that one label needs, in points. */
-export const DATE_LABEL_WIDTHS = { day: 46, month: 32, year: 32 };
+export const DATE_LABEL_WIDTHS = { day: 46, month: 32, year: 40 };
 
 const DAY_STEPS = [1, 2, 3, 7, 10, 14];
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240];
@@ -45,7 +45,9 @@ export function listDateTicks(
 
   const monthStep =
     MONTH_STEPS.find(
-      step => step * DAYS_PER_MONTH * dayWidth >= DATE_LABEL_WIDTHS.month,
+      step =>
+        step * DAYS_PER_MONTH * dayWidth >=
+        DATE_LABEL_WIDTHS[step === 1 ? 'month' : 'year'],
     ) ?? MAX_MONTH_STEP;
   return dates
     .filter(

@@ -5,10 +5,18 @@ export interface ValueAxis {
   ticksMinor: number[];
 }
 
-const STEP_FACTORS = [1, 2, 2.5, 5];
+/** No tick has more digits than this, so each label is exact and differs from its neighbours. */
+export const TICK_FORMAT = {
+  precision: 'compact',
+  significantDigits: 6,
+} as const;
 
-/** Keeps every step a whole number of minor units. */
-const MIN_SPAN_MINOR = 400;
+const STEP_FACTORS = [1, 2, 2.5, 5];
+const MAX_LINE_STEP_COUNT = 6;
+const MAX_BAR_STEP_COUNT = 4;
+
+/** Keeps the steps of tiny or zero values at whole amounts. */
+const MIN_SPAN_MINOR = 3000;
 
 /** Fractions of the largest absolute value. The minimum keeps labels short and a small expense from filling the chart. */
 const MIN_SPAN_RATIO = 0.005;
@@ -50,13 +58,17 @@ export function buildLineAxis(valuesMinor: number[]): ValueAxis {
   return buildAxis(
     lowest < 0 ? paddedMin : Math.max(paddedMin, 0),
     paddedMax,
-    5,
+    MAX_LINE_STEP_COUNT,
   );
 }
 
 /** From zero to the highest of `valuesMinor`. */
 export function buildBarAxis(valuesMinor: number[]): ValueAxis {
-  return buildAxis(0, Math.max(...valuesMinor, MIN_SPAN_MINOR), 4);
+  return buildAxis(
+    0,
+    Math.max(...valuesMinor, MIN_SPAN_MINOR),
+    MAX_BAR_STEP_COUNT,
+  );
 }
 
 /** The distance of `valueMinor` from the top of a plot that is `height` tall. */

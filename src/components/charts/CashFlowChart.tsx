@@ -68,30 +68,34 @@ function Bars({ cashFlows, axis, width }: BarsProps): ReactElement {
     return valueMinor === 0 ? 0 : Math.max(height, MIN_BAR_HEIGHT);
   }
 
+  // The margin stands in for `initialSpacing`, which BarChart applies twice under CSS layout rules.
   return (
-    <BarChart
-      {...FRAMED_CHART_PROPS}
-      data={cashFlows.flatMap(({ incomeMinor, expenseMinor }) => [
-        {
-          value: getBarHeight(incomeMinor),
-          frontColor: categoryColors.green.fill,
-          spacing: BAR_GAP,
-        },
-        {
-          value: getBarHeight(expenseMinor),
-          frontColor: categoryColors.coral.fill,
-          spacing: pairGap,
-        },
-      ])}
-      maxValue={PLOT_HEIGHT}
-      height={PLOT_HEIGHT}
-      width={width}
-      yAxisExtraHeight={0}
-      initialSpacing={pairGap / 2}
-      barWidth={barWidth}
-      barBorderRadius={4}
-      disablePress
-    />
+    <View style={{ marginLeft: pairGap / 2 }}>
+      {' '}
+      <BarChart
+        {...FRAMED_CHART_PROPS}
+        data={cashFlows.flatMap(({ incomeMinor, expenseMinor }) => [
+          {
+            value: getBarHeight(incomeMinor),
+            frontColor: categoryColors.green.fill,
+            spacing: BAR_GAP,
+          },
+          {
+            value: getBarHeight(expenseMinor),
+            frontColor: categoryColors.coral.fill,
+            spacing: pairGap,
+          },
+        ])}
+        maxValue={PLOT_HEIGHT}
+        height={PLOT_HEIGHT}
+        width={width}
+        yAxisExtraHeight={0}
+        initialSpacing={0}
+        barWidth={barWidth}
+        barBorderRadius={4}
+        disablePress
+      />
+    </View>
   );
 }
 

@@ -1,6 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import { getValueOffset, type ValueAxis } from '../../domain/valueAxis';
+import {
+  getValueOffset,
+  TICK_FORMAT,
+  type ValueAxis,
+} from '../../domain/valueAxis';
 import { useFormatter } from '../../hooks/useFormatter';
 import { HIDDEN_AMOUNT } from '../../i18n/numberFormatter';
 import { spacing } from '../../styles/tokens';
@@ -24,9 +28,6 @@ export const FRAMED_CHART_PROPS = {
   xAxisThickness: 0,
   endSpacing: 0,
 };
-
-/** No tick has more digits than this, so each label is exact and differs from its neighbours. */
-const TICK_FORMAT = { precision: 'compact', significantDigits: 6 } as const;
 
 const LABEL_HEIGHT = 24;
 

@@ -60,7 +60,7 @@ export function RangeChange({
   return (
     <View testID="range-change" accessible style={styles.row}>
       <Pill variant="header" {...describeChange()} />
-      {points.length > 1 && (
+      {points.length > 1 && !isIncomplete && (
         <AppText variant="caption" color="onHeaderSecondary">
           {start === points[0]
             ? t('dashboard.netWorth.since', { date: formatDate(start.date) })

@@ -13,13 +13,6 @@ export interface TrajectoryLineProps {
   layout: TrajectoryLayout;
 }
 
-/** With these, LineChart draws `maxValue` at its own top edge and zero `height` below it, where the markers expect them. */
-const ALIGNMENT_PROPS = {
-  ...FRAMED_CHART_PROPS,
-  yAxisExtraHeight: 4,
-  overflowBottom: 3,
-};
-
 /** The dashed line and the area below it. */
 export function TrajectoryLine({ layout }: TrajectoryLineProps): ReactElement {
   const { colors } = useTheme();
@@ -36,11 +29,13 @@ export function TrajectoryLine({ layout }: TrajectoryLineProps): ReactElement {
 
   return (
     <LineChart
-      {...ALIGNMENT_PROPS}
+      {...FRAMED_CHART_PROPS}
       data={layout.points.map(point => ({ value: PLOT_HEIGHT - point.y }))}
       maxValue={PLOT_HEIGHT}
       height={PLOT_HEIGHT}
       width={layout.width}
+      // Puts `maxValue` exactly at the top edge, where the markers and grid lines expect it.
+      yAxisExtraHeight={1}
       initialSpacing={PLOT_INSET}
       spacing={layout.pointSpacing}
       hideDataPoints

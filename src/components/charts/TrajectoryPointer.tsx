@@ -96,7 +96,7 @@ export function TrajectoryPointer({
 
   const gesture = useCompetingGestures(
     usePanGesture({
-      runOnJS: true,
+      disableReanimated: true,
       onActivate: movePointer,
       onUpdate: movePointer,
       onDeactivate: hidePointer,
@@ -104,14 +104,14 @@ export function TrajectoryPointer({
       failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     }),
     usePanGesture({
-      runOnJS: true,
+      disableReanimated: true,
       onActivate: movePointer,
       onUpdate: movePointer,
       onDeactivate: hidePointer,
       activateAfterLongPress: LONG_PRESS_DURATION_MS,
     }),
     useTapGesture({
-      runOnJS: true,
+      disableReanimated: true,
       maxDistance: DRAG_THRESHOLD,
       onActivate: togglePointer,
     }),

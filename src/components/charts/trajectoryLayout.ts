@@ -40,18 +40,19 @@ function getDotRadius(points: PlotPoint[]): number {
   );
 }
 
-/** Samples are evenly spaced but their dates are not, so `date` is interpolated between its two neighbours. */
-function getDateOffset(points: PlotPoint[], date: CalendarDate): number {
-  const nextIndex = points.findIndex(point => point.date >= date);
-  const next = points[nextIndex];
-  if (next.date === date) {
-    return next.x;
+/** The first and the last day have a sample each, and the days between them share the rest evenly. */
+function getSamplePosition(
+  dayIndex: number,
+  dayCount: number,
+  sampleCount: number,
+): number {
+  if (dayIndex === 0) {
+    return 0;
   }
-  const previous = points[nextIndex - 1];
-  const fraction =
-    countDaysBetween(previous.date, date) /
-    countDaysBetween(previous.date, next.date);
-  return previous.x + fraction * (next.x - previous.x);
+  if (dayIndex === dayCount - 1) {
+    return sampleCount - 1;
+  }
+  return 0.5 + ((dayIndex - 0.5) * (sampleCount - 2)) / (dayCount - 2);
 }
 
 /** Positions `dailyPoints`, of which there is at least one, in a plot of `width` by `PLOT_HEIGHT`. */
@@ -74,10 +75,16 @@ export function buildTrajectoryLayout(
     x: firstX + index * pointSpacing,
     y: getValueOffset(axis, sample.netWorthMinor, PLOT_HEIGHT),
   }));
-  const dateTicks = listDateTicks(
-    { startDate: points[0].date, endDate: points[points.length - 1].date },
-    width,
-  ).map(tick => ({ ...tick, x: getDateOffset(points, tick.date) }));
+  const startDate = points[0].date;
+  const endDate = points[points.length - 1].date;
+  const dateTicks = listDateTicks({ startDate, endDate }, width).map(tick => {
+    const position = getSamplePosition(
+      countDaysBetween(startDate, tick.date),
+      dailyPoints.length,
+      samples.length,
+    );
+    return { ...tick, x: firstX + position * pointSpacing };
+  });
   return {
     width,
     axis,

@@ -10,6 +10,8 @@ export interface CategorySegment {
   category: CategoryAppearance;
   fill: string;
   shareText: string;
+  /** False when every amount of the category is left out, since its total is then unknown, not zero. */
+  hasTotal: boolean;
 }
 
 /** A share this close to none or all of the total gets a decimal, so that it does not read as 0% or 100%. */
@@ -17,7 +19,7 @@ const EXTREME_SHARE = 0.01;
 
 /** Adds to each of `totals` what a chart of shares needs to show it. */
 export function useCategorySegments<
-  Total extends { categoryId: string; share: number },
+  Total extends { categoryId: string; share: number; excludedCount: number },
 >(totals: Total[]): (Total & CategorySegment)[] {
   const { formatPercent } = useFormatter();
   const { getCategory } = useCategories();
@@ -34,5 +36,6 @@ export function useCategorySegments<
       fractionDigits:
         Math.min(total.share, 1 - total.share) < EXTREME_SHARE ? 1 : 0,
     }),
+    hasTotal: total.share > 0 || total.excludedCount === 0,
   }));
 }

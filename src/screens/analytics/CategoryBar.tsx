@@ -18,7 +18,7 @@ export interface CategoryBarProps {
 }
 
 export function CategoryBar({
-  segment: { category, fill, shareText, totalMinor, excludedCount },
+  segment: { category, fill, shareText, hasTotal, totalMinor, excludedCount },
   fraction,
   onPress,
 }: CategoryBarProps): ReactElement {
@@ -36,15 +36,17 @@ export function CategoryBar({
             <AppText weight="medium" numberOfLines={2} style={styles.name}>
               {category.displayName}
             </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {shareText}
-            </AppText>
+            {hasTotal && (
+              <AppText variant="caption" color="textSecondary">
+                {shareText}
+              </AppText>
+            )}
             {excludedCount > 0 && (
               <Tag tone="warning" label={t('dashboard.incomplete')} />
             )}
           </View>
           <View style={styles.amount}>
-            <AmountText amountMinor={totalMinor} />
+            {hasTotal && <AmountText amountMinor={totalMinor} />}
           </View>
         </View>
         <View

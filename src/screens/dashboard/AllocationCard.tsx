@@ -61,7 +61,7 @@ export function AllocationCard({
           key={categoryId}
           leading={<CategoryBadge category={category} />}
           title={category.displayName}
-          subtitle={segment.shareText}
+          subtitle={segment.hasTotal ? segment.shareText : undefined}
           tags={
             segment.excludedCount > 0 && (
               <Tag tone="warning" label={t('dashboard.incomplete')} />
@@ -69,7 +69,12 @@ export function AllocationCard({
           }
           trailing={
             <>
-              <AmountText amountMinor={segment.totalMinor} precision="whole" />
+              {segment.hasTotal && (
+                <AmountText
+                  amountMinor={segment.totalMinor}
+                  precision="whole"
+                />
+              )}
               {changeMinor !== null && (
                 <ChangeText
                   amountMinor={changeMinor}

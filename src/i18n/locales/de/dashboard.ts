@@ -47,8 +47,7 @@ export const dashboard: typeof english = {
     estimate: 'Geschätzt',
     lookUp: 'Tag nachschlagen',
     range: 'Zeitspanne des Diagramms',
-    singlePoint:
-      'Das ist dein erster Punkt. Von hier wächst die Linie Tag für Tag.',
+    singlePoint: 'Dein erster Punkt. Hier beginnt die Linie.',
   },
   ranges: {
     month: {

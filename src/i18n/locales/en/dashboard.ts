@@ -45,8 +45,7 @@ export const dashboard = {
     estimate: 'Estimated',
     lookUp: 'Look up a day',
     range: 'Chart range',
-    singlePoint:
-      'This is your first dot. The line grows from here, day by day.',
+    singlePoint: 'Your first dot. The line grows from here.',
   },
   ranges: {
     month: {

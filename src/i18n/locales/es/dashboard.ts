@@ -47,8 +47,7 @@ export const dashboard: typeof english = {
     estimate: 'Estimado',
     lookUp: 'Consultar un día',
     range: 'Intervalo del gráfico',
-    singlePoint:
-      'Este es tu primer punto. La línea crece desde aquí, día a día.',
+    singlePoint: 'Tu primer punto. La línea empieza aquí.',
   },
   ranges: {
     month: {

@@ -47,8 +47,7 @@ export const dashboard: typeof english = {
     estimate: 'Estimé',
     lookUp: 'Consulter un jour',
     range: 'Plage du graphique',
-    singlePoint:
-      'Voici votre premier point. La courbe part d’ici, jour après jour.',
+    singlePoint: 'Votre premier point. La courbe part d’ici.',
   },
   ranges: {
     month: {
