@@ -71,7 +71,6 @@ function Bars({ cashFlows, axis, width }: BarsProps): ReactElement {
   // The margin stands in for `initialSpacing`, which BarChart applies twice under CSS layout rules.
   return (
     <View style={{ marginLeft: pairGap / 2 }}>
-      {' '}
       <BarChart
         {...FRAMED_CHART_PROPS}
         data={cashFlows.flatMap(({ incomeMinor, expenseMinor }) => [
