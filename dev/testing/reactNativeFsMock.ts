@@ -7,7 +7,7 @@ import { join } from 'node:path';
 // The space makes a missing URI encoding or decoding fail.
 export const CachesDirectoryPath = mkdtempSync(join(tmpdir(), 'app cache-'));
 
-export const { rename: moveFile, stat, writeFile } = fs;
+export const { appendFile, rename: moveFile, stat, writeFile } = fs;
 
 export async function exists(path: string) {
   return existsSync(path);
@@ -17,8 +17,18 @@ export function mkdir(path: string) {
   return fs.mkdir(path, { recursive: true });
 }
 
-export function readFile(path: string, encoding: 'ascii' | 'utf8') {
-  return fs.readFile(path, encoding === 'ascii' ? 'latin1' : encoding);
+export async function read(
+  path: string,
+  length: number,
+  position: number,
+  encoding: 'ascii' | 'utf8',
+) {
+  const bytes = await fs.readFile(path);
+  return bytes.toString(
+    encoding === 'ascii' ? 'latin1' : encoding,
+    position,
+    position + length,
+  );
 }
 
 /** Like the library's, it deletes directories recursively and rejects for a missing path. */

@@ -74,6 +74,20 @@ describe('shareFile', () => {
     expect(readFileSync(fileURLToPath(url), 'utf8')).toBe('Chá,4.35');
   });
 
+  test('writes a text of several chunks unchanged', async () => {
+    const text = '🍵🍵€\n'.repeat(60_000);
+    await fileSystem.shareFile({ ...csvFile, text });
+    const [{ url }] = jest.mocked(Share.open).mock.lastCall;
+    expect(readFileSync(fileURLToPath(url), 'utf8')).toBe(text);
+  });
+
+  test('replaces an earlier file of the same name', async () => {
+    await fileSystem.shareFile(csvFile);
+    await fileSystem.shareFile({ ...csvFile, text: 'Tee' });
+    const [{ url }] = jest.mocked(Share.open).mock.lastCall;
+    expect(readFileSync(fileURLToPath(url), 'utf8')).toBe('Tee');
+  });
+
   test('returns shared when a target is chosen', async () => {
     expect(await fileSystem.shareFile(csvFile)).toBe('shared');
   });
@@ -121,6 +135,7 @@ describe('pickFile', () => {
     ['multi-byte characters', 'Chá,€4.35,🍵'],
     ['a byte-order mark', '\uFEFFdate'],
     ['a literal replacement character', 'Ch\uFFFD'],
+    ['characters that span two chunks', '€'.repeat(100_000)],
     ['no content', ''],
   ])('reads a file with %s unchanged', async (_description, text) => {
     mockPickedFile(text);

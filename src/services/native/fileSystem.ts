@@ -1,9 +1,4 @@
-import {
-  moveFile,
-  readFile,
-  stat,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { moveFile, stat } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -20,20 +15,7 @@ import {
   toFilePath,
   toFileUri,
 } from './cacheDirectory';
-
-// Hermes implements TextDecoder, but React Native's types do not declare it.
-declare const TextDecoder: new (
-  encoding: string,
-  options: { fatal: boolean; ignoreBOM: boolean },
-) => { decode(bytes: Uint8Array): string };
-
-async function readUtf8File(path: string): Promise<string> {
-  // The 'utf8' encoding replaces invalid bytes silently; 'ascii' returns one character per byte.
-  const binaryString = await readFile(path, 'ascii');
-  return new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(
-    Uint8Array.from(binaryString, character => character.charCodeAt(0)),
-  );
-}
+import { readUtf8File, writeUtf8File } from './utf8File';
 
 async function pickDocument(): Promise<DocumentPickerResponse | null> {
   try {
@@ -71,7 +53,7 @@ export function createFileSystemService(): FileSystemService {
   return {
     async shareFile({ name, mimeType, text }) {
       const path = await prepareCachePath(name);
-      await writeFile(path, text, 'utf8');
+      await writeUtf8File(path, text);
       // The file stays in the cache: on Android the receiving app reads it after this resolves.
       const { success } = await Share.open({
         url: toFileUri(path),
@@ -94,7 +76,11 @@ export function createFileSystemService(): FileSystemService {
       pickCount += 1;
       const path = await copyToCache(document.uri, `import-${pickCount}`);
       const { size } = await stat(path);
-      return { name, byteCount: size, readText: () => readUtf8File(path) };
+      return {
+        name,
+        byteCount: size,
+        readText: () => readUtf8File(path, size),
+      };
     },
 
     clearCachedFiles: clearCacheDirectory,
