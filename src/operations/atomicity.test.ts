@@ -1,3 +1,4 @@
+import { createParsedBackup } from '../../dev/testing/backupFiles';
 import { createTestContext } from '../../dev/testing/createTestContext';
 import {
   dumpTables,
@@ -9,6 +10,7 @@ import {
   buildExpense,
   buildLine,
 } from '../../dev/testing/ledgerBuilders';
+import { restoreBackup } from './backup/restoreBackup';
 import { deleteCategory, saveCategory } from './categories';
 import { changeDisplayCurrency } from './displayCurrency';
 import { resolvePendingRates, saveManualRate } from './rates';
@@ -26,6 +28,7 @@ let occurrence;
 let snapshot;
 let deleted;
 let category;
+let backup;
 
 beforeEach(async () => {
   context = await createTestContext();
@@ -47,6 +50,7 @@ beforeEach(async () => {
   });
   const { seriesId } = await addExpense(context, { recurrence: 'weekly' });
   deleted = await deleteSeries(context, seriesId);
+  backup = await createParsedBackup(context);
   context.services.clock.setNow('2027-02-15T12:00:00Z');
 });
 
@@ -78,6 +82,7 @@ const WRITES = Object.entries({
       date: '2026-10-01',
       rate: '0.8',
     }),
+  'restoring a backup': () => restoreBackup(context, { backup }),
   'changing the display currency': () =>
     changeDisplayCurrency(context, { currency: 'USD' }),
 });

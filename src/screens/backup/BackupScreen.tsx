@@ -30,7 +30,7 @@ export function BackupScreen(): ReactElement {
     );
     if (isShared) {
       haptics.trigger('success');
-      showSnackbar({ message: t('backup.shared') });
+      showSnackbar({ message: t('backup.shared'), bottomOffset: 0 });
     }
   }
 

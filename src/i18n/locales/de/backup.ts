@@ -1,11 +1,11 @@
 import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
-  title: 'Sichern und wiederherstellen',
+  title: 'Datensicherung',
   lastBackup: 'Letzte Sicherung: {{date}}',
   noBackup: 'Noch keine Sicherung',
   message:
-    'Deine Daten liegen auf diesem Handy. Bewahre woanders eine Kopie auf, falls du es verlierst oder wechselst.',
+    'Deine Daten liegen auf diesem Handy. Mit einer Kopie nimmst du sie aufs nächste mit.',
   empty: {
     title: 'Neues Handy?',
     message:

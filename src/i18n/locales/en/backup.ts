@@ -3,7 +3,7 @@ export const backup = {
   lastBackup: 'Last backup: {{date}}',
   noBackup: 'No backup yet',
   message:
-    'Your records live on this phone. Keep a copy somewhere else, in case you lose it or get a new one.',
+    'Your records live on this phone. Keep a copy elsewhere, ready for your next one.',
   empty: {
     title: 'Moving from another phone?',
     message:
@@ -54,7 +54,7 @@ export const backup = {
   },
   restored: {
     title: 'Your records are back',
-    message: 'Everything in the backup is now on this phone.',
+    message: 'The whole backup is now on this phone.',
     occurrences_one:
       '{{count, integer}} recurring entry fell due since then and was added.',
     occurrences_other:

@@ -5,7 +5,7 @@ export const backup: typeof english = {
   lastBackup: 'Última copia: {{date}}',
   noBackup: 'Aún no hay copia',
   message:
-    'Tus datos están en este teléfono. Guarda una copia en otro lugar por si lo pierdes o lo cambias.',
+    'Tus datos están en este teléfono. Guarda una copia en otro lugar, lista para el próximo.',
   empty: {
     title: '¿Vienes de otro teléfono?',
     message:

@@ -1,11 +1,11 @@
 import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
-  title: 'Sauvegarde et restauration',
+  title: 'Sauvegarde',
   lastBackup: 'Dernière sauvegarde : {{date}}',
   noBackup: 'Pas encore de sauvegarde',
   message:
-    'Vos données sont sur ce téléphone. Gardez-en une copie ailleurs, en cas de perte ou de changement d’appareil.',
+    'Vos données sont sur ce téléphone. Gardez-en une copie ailleurs, prête pour le prochain.',
   empty: {
     title: 'Vous changez de téléphone ?',
     message:
