@@ -47,6 +47,10 @@ export async function createDatabase(
   }
 
   await connection.execute('PRAGMA foreign_keys = ON');
+  // In KiB. The default of 2 MB is smaller than the indexes that a search or a bulk insert touches.
+  await connection.execute('PRAGMA cache_size = -16384');
+  // Sorts, and the journal of each multi-row statement, would otherwise go through temporary files.
+  await connection.execute('PRAGMA temp_store = MEMORY');
   await connection.execute(`PRAGMA query_only = ${isReadOnly ? 'ON' : 'OFF'}`);
   if (!isReadOnly) {
     // With a write-ahead log a commit syncs one file, and with FULL it survives a power loss.

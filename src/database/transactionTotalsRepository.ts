@@ -10,6 +10,7 @@ import { createPlaceholders } from './sql';
 import { buildFilterCondition } from './transactionFilter';
 
 // TOTAL adds integers exactly, as SUM does, but gives 0 for no rows and does not fail beyond 64 bits.
+// Its argument must equal the expression in the index transactions_by_date.
 const NET_TOTAL =
   "TOTAL(IIF(type = 'income', converted_minor, -converted_minor))";
 const EXCLUDED_COUNT = 'COUNT(*) - COUNT(converted_minor)';

@@ -76,7 +76,9 @@ export const CREATE_LEDGER = [
   // The list's order, then every column that its filters and day totals read.
   `CREATE INDEX transactions_in_list_order
     ON transactions (date, created_at, id, search_text, type, category_id, converted_minor)`,
-  'CREATE INDEX transactions_by_date ON transactions (date, type, converted_minor)',
+  // The signed amount is stored in the index, so that daily totals need not compute it for every row.
+  `CREATE INDEX transactions_by_date
+    ON transactions (date, IIF(type = 'income', converted_minor, -converted_minor), type, converted_minor)`,
   'CREATE INDEX transactions_by_category ON transactions (category_id, date, converted_minor, type)',
   'CREATE INDEX transactions_by_currency ON transactions (currency, date)',
   'CREATE INDEX transactions_by_series ON transactions (series_id, occurrence_date) WHERE series_id IS NOT NULL',
