@@ -73,6 +73,16 @@ export function selectTransactionRows(
   );
 }
 
+export async function deleteTransactionBatch(
+  connection: SqlConnection,
+  limit: number,
+): Promise<void> {
+  await connection.execute(
+    'DELETE FROM transactions WHERE rowid IN (SELECT rowid FROM transactions ORDER BY rowid LIMIT ?)',
+    [limit],
+  );
+}
+
 /** Empties every table that a backup holds, the preset categories included. */
 export async function deleteAllRecords(
   connection: SqlConnection,

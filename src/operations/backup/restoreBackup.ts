@@ -1,6 +1,7 @@
 import {
   countEntriesCreatedAfter,
   deleteAllRecords,
+  deleteTransactionBatch,
   selectTableCounts,
 } from '../../database/backupRepository';
 import { upsertCategories } from '../../database/categoryRepository';
@@ -91,13 +92,20 @@ export async function previewRestore(
   }
 }
 
-async function insertRecords(
+async function replaceRecords(
   connection: SqlConnection,
   records: BackupRecords,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const totalCount = sumCounts(countRecords(records));
+  const { transactions: deletionCount } = await selectTableCounts(connection);
+  const totalCount = deletionCount + sumCounts(countRecords(records));
   let completedCount = 0;
+
+  function completeBatch(rowCount: number): Promise<void> {
+    completedCount += rowCount;
+    onProgress?.(completedCount / totalCount);
+    return yieldToEventLoop();
+  }
 
   async function insertTable<Item>(
     items: Item[],
@@ -105,11 +113,17 @@ async function insertRecords(
   ): Promise<void> {
     for (const batch of splitIntoBatches(items, BATCH_SIZE)) {
       await insertBatch(connection, batch);
-      completedCount += batch.length;
-      onProgress?.(completedCount / totalCount);
-      await yieldToEventLoop();
+      await completeBatch(batch.length);
     }
   }
+
+  // Deleting many transactions in one statement would stall the progress bar.
+  while (completedCount < deletionCount) {
+    const rowCount = Math.min(BATCH_SIZE, deletionCount - completedCount);
+    await deleteTransactionBatch(connection, rowCount);
+    await completeBatch(rowCount);
+  }
+  await deleteAllRecords(connection);
 
   await insertTable(records.categories, upsertCategories);
   await insertTable(records.rates, upsertRates);
@@ -146,9 +160,8 @@ export async function restoreBackup(
 ): Promise<RestoreResult> {
   const { records, settings } = backup;
   const counts = await context.database.write(async connection => {
-    await deleteAllRecords(connection);
     await upsertDisplayCurrency(connection, settings.displayCurrency);
-    await insertRecords(connection, records, onProgress);
+    await replaceRecords(connection, records, onProgress);
     await writeTransactionRecords(context, connection, {
       series: records.series,
       transactions: [],
