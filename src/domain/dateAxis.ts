@@ -15,7 +15,7 @@ export interface DateTick {
 export const DATE_LABEL_WIDTHS = { day: 46, month: 32, year: 40 };
 
 const DAY_STEPS = [1, 2, 3, 7, 10, 14];
-const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240];
+const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 36, 60, 120, 240];
 const MAX_MONTH_STEP = 600;
 const DAYS_PER_MONTH = 30;
 

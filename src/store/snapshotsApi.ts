@@ -1,4 +1,3 @@
-import type { Allocation } from '../domain/allocation';
 import type { CalendarDate } from '../domain/calendarDate';
 import type { Snapshot, SnapshotInput, SnapshotYear } from '../domain/snapshot';
 import type { SnapshotDetail } from '../domain/snapshotChange';
@@ -8,7 +7,6 @@ import {
   type DraftSourceQuery,
 } from '../operations/snapshotDraftSource';
 import {
-  getAllocation,
   getSnapshotDetail,
   getSnapshotIdByDate,
   listSnapshotYears,
@@ -35,10 +33,6 @@ export const snapshotsApi = baseApi.injectEndpoints({
       queryFn: createQueryFn(getDraftSource),
       keepUnusedDataFor: 0,
     }),
-    getAllocation: build.query<Allocation | null, void>({
-      queryFn: createQueryFn(getAllocation),
-      providesTags: ['Snapshot'],
-    }),
     saveSnapshot: build.mutation<Snapshot, SnapshotInput>({
       queryFn: createQueryFn(saveSnapshot),
       invalidatesTags: ['Snapshot'],
@@ -56,7 +50,6 @@ export const {
   useGetSnapshotIdByDateQuery,
   useGetDraftSourceQuery,
   useLazyGetDraftSourceQuery,
-  useGetAllocationQuery,
   useSaveSnapshotMutation,
   useDeleteSnapshotMutation,
 } = snapshotsApi;

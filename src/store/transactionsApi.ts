@@ -1,9 +1,4 @@
-import type { DateRange } from '../domain/calendarDate';
-import type {
-  CashFlowTotals,
-  PeriodCashFlow,
-  PeriodTotals,
-} from '../domain/cashFlow';
+import type { CashFlowTotals } from '../domain/cashFlow';
 import type { TransactionRecords } from '../domain/series';
 import type {
   Transaction,
@@ -15,14 +10,10 @@ import type {
 import type { OperationContext } from '../operations/context';
 import { stopSeries } from '../operations/series';
 import {
-  getPeriodTotals,
   getTransaction,
   getTransactionPage,
   getTransactionTotals,
-  listPeriodCashFlows,
-  listRecentTransactions,
   listUpcomingTransactions,
-  type PeriodCashFlowsQuery,
 } from '../operations/transactionQueries';
 import {
   addTransaction,
@@ -69,24 +60,12 @@ export const transactionsApi = baseApi.injectEndpoints({
       queryFn: createQueryFn(listUpcomingTransactions),
       providesTags: ['Transaction'],
     }),
-    listRecentTransactions: build.query<Transaction[], number>({
-      queryFn: createQueryFn(listRecentTransactions),
-      providesTags: ['Transaction'],
-    }),
     getTransaction: build.query<Transaction | null, string>({
       queryFn: createQueryFn(getTransaction),
       providesTags: ['Transaction'],
     }),
     getTransactionTotals: build.query<CashFlowTotals, TransactionFilter>({
       queryFn: createQueryFn(getTransactionTotals),
-      providesTags: ['Transaction'],
-    }),
-    getPeriodTotals: build.query<PeriodTotals, DateRange>({
-      queryFn: createQueryFn(getPeriodTotals),
-      providesTags: ['Transaction'],
-    }),
-    listPeriodCashFlows: build.query<PeriodCashFlow[], PeriodCashFlowsQuery>({
-      queryFn: createQueryFn(listPeriodCashFlows),
       providesTags: ['Transaction'],
     }),
     addTransaction: build.mutation<Transaction, NewTransaction>({
@@ -123,11 +102,8 @@ export const transactionsApi = baseApi.injectEndpoints({
 export const {
   useListTransactionsInfiniteQuery,
   useListUpcomingTransactionsQuery,
-  useListRecentTransactionsQuery,
   useGetTransactionQuery,
   useGetTransactionTotalsQuery,
-  useGetPeriodTotalsQuery,
-  useListPeriodCashFlowsQuery,
   useAddTransactionMutation,
   useAddTransactionsMutation,
   useUpdateTransactionMutation,

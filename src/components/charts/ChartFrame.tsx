@@ -47,7 +47,7 @@ export function ChartFrame({
   }));
   return (
     <View style={styles.frame}>
-      <View aria-hidden testID="value-axis">
+      <View aria-hidden>
         {ticks
           .filter(({ label }) => label !== HIDDEN_AMOUNT)
           .map(({ valueMinor, label, top }) => (

@@ -13,6 +13,7 @@ import { selectRangePoints, type ChartRange } from '../../domain/chartRange';
 import { getChangeRatio } from '../../domain/money';
 import type { TrajectoryPoint } from '../../domain/netWorth';
 import { useFormatter } from '../../hooks/useFormatter';
+import { HIDDEN_AMOUNT } from '../../i18n/numberFormatter';
 import { spacing } from '../../styles/tokens';
 
 export interface RangeChangeProps {
@@ -48,11 +49,15 @@ export function RangeChange({
       precision: getChangePrecision(changeMinor),
     });
     const ratio = getChangeRatio(start.netWorthMinor, end.netWorthMinor);
+    const icon = changeMinor > 0 ? TrendingUp : TrendingDown;
+    if (ratio === null) {
+      return { icon, label: amount };
+    }
     return {
-      icon: changeMinor > 0 ? TrendingUp : TrendingDown,
+      icon,
       label:
-        ratio === null
-          ? amount
+        amount === HIDDEN_AMOUNT
+          ? formatPercent(ratio, { sign: 'always' })
           : `${amount} · ${formatPercent(Math.abs(ratio))}`,
     };
   }

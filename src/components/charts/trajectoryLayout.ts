@@ -23,8 +23,10 @@ export const PLOT_HEIGHT = 150;
 export const PLOT_INSET = 7;
 
 export const MAX_DOT_RADIUS = 4;
-const MIN_DOT_RADIUS = 1;
-const DOT_RADIUS_PER_GAP = 0.32;
+
+/** Below this gap between dots, their area shrinks in proportion to it. */
+const FULL_SIZE_DOT_GAP = 28;
+
 const MIN_POINT_SPACING = 2;
 
 function getDotRadius(points: PlotPoint[]): number {
@@ -34,10 +36,7 @@ function getDotRadius(points: PlotPoint[]): number {
     .map((dot, index) => dot.x - dots[index].x)
     .sort((first, second) => first - second);
   const medianGap = gaps[Math.floor(gaps.length / 2)] ?? Infinity;
-  return Math.min(
-    MAX_DOT_RADIUS,
-    Math.max(MIN_DOT_RADIUS, medianGap * DOT_RADIUS_PER_GAP),
-  );
+  return MAX_DOT_RADIUS * Math.sqrt(Math.min(1, medianGap / FULL_SIZE_DOT_GAP));
 }
 
 /** The first and the last day have a sample each, and the days between them share the rest evenly. */

@@ -70,15 +70,20 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
   },
   content: { flex: 1, gap: spacing.xxs },
-  figures: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: spacing.xs,
+  },
   label: {
-    flex: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: 6,
   },
   name: { flexShrink: 1 },
-  amount: { maxWidth: '50%' },
+  amount: { maxWidth: '100%', marginLeft: 'auto' },
   bar: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: radii.round },
 });

@@ -31,12 +31,10 @@ export function AllocationCard({
   const header = (
     <View style={styles.header}>
       <View accessible style={styles.titleRow}>
-        <AppText variant="caption" color="textSecondary" style={styles.title}>
+        <AppText variant="caption" color="textSecondary">
           {title}
         </AppText>
-        <View style={styles.total}>
-          <AmountText amountMinor={allocation.totalMinor} precision="whole" />
-        </View>
+        <AmountText amountMinor={allocation.totalMinor} precision="whole" />
       </View>
       <View style={styles.bar}>
         {segments
@@ -92,9 +90,13 @@ export function AllocationCard({
 
 const styles = StyleSheet.create({
   header: { gap: 10, paddingTop: 14, paddingBottom: 6 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
-  total: { maxWidth: '60%' },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   bar: { flexDirection: 'row', gap: 3 },
   segment: { width: 4, height: 10, flexShrink: 1, borderRadius: radii.round },
 });
