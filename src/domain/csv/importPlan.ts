@@ -3,6 +3,7 @@ import {
   getLaterDate,
   MAX_DATE,
   MIN_DATE,
+  type CalendarDate,
   type DateRange,
 } from '../calendarDate';
 import {
@@ -79,11 +80,10 @@ function containsLines(
 /** A snapshot is imported whole or not at all: one that lacked a line would state a wrong net worth. */
 export function compareSnapshots(
   entries: ImportEntry[],
-  problems: RowProblem[],
+  incompleteDates: Set<CalendarDate>,
   storedLines: ComparableEntry[],
 ): Comparison {
   const storedLinesByDate = groupBy(storedLines, line => line.date);
-  const incompleteDates = new Set(problems.map(problem => problem.date));
   const comparison: Comparison = {
     entries: [],
     duplicateCount: 0,

@@ -11,6 +11,7 @@ export interface FileProblem {
     | 'noHeader'
     | 'noRows'
     | 'notUtf8'
+    | 'secondHeader'
     | 'tooLarge'
     | 'unmatchedQuote'
     | 'workbook';

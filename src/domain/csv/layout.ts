@@ -170,3 +170,23 @@ export function detectLayout(text: string): CsvLayout | FileProblem {
     ? layout
     : (validateRecordColumns(layout) ?? layout);
 }
+
+/** Keeps the rows below the header. A repeated header is dropped, and one with other columns refuses the file. */
+export function buildTable(
+  layout: CsvLayout,
+  fileRows: CsvRow[],
+): CsvTable | FileProblem {
+  const { header, columnIndexes } = layout;
+  const dateHeader = getCell(header, columnIndexes.date);
+  const isHeader = (row: CsvRow): boolean =>
+    dateHeader !== '' && getCell(row, columnIndexes.date) === dateHeader;
+  const bodyRows = fileRows.filter(row => row.lineNumber > header.lineNumber);
+  const secondHeader = bodyRows.find(
+    row => isHeader(row) && row.cells.join() !== header.cells.join(),
+  );
+  if (secondHeader) {
+    return { cause: 'secondHeader', lineNumber: secondHeader.lineNumber };
+  }
+  const rows = bodyRows.filter(row => !isHeader(row));
+  return rows.length > 0 ? { ...layout, rows } : { cause: 'noRows' };
+}

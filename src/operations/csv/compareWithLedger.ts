@@ -4,6 +4,7 @@ import {
   type LineRow,
   type TransactionRow,
 } from '../../database/csvRepository';
+import type { CalendarDate } from '../../domain/calendarDate';
 import type { CategoryMatcher } from '../../domain/csv/categoryMatcher';
 import {
   createDuplicateIndex,
@@ -26,6 +27,8 @@ interface ParsedFile {
   recordType: RecordType;
   entries: ImportEntry[];
   problems: RowProblem[];
+  /** The dates whose snapshots lack a line. */
+  incompleteDates?: CalendarDate[];
 }
 
 function toComparableEntry(
@@ -83,13 +86,13 @@ async function loadStoredLines(
 export async function compareWithLedger(
   connection: SqlConnection,
   matcher: CategoryMatcher,
-  { recordType, entries, problems }: ParsedFile,
+  { recordType, entries, problems, incompleteDates }: ParsedFile,
 ): Promise<ImportPlan> {
   const comparison =
     recordType === 'snapshots'
       ? compareSnapshots(
           entries,
-          problems,
+          new Set(incompleteDates),
           await loadStoredLines(connection, matcher),
         )
       : await compareTransactions(connection, matcher, entries);

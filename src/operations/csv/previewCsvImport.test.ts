@@ -143,6 +143,22 @@ test('a snapshot with a bad row is left out whole', async () => {
   expect(plan).toMatchObject({ entries: [], incompleteCount: 1 });
 });
 
+test('the snapshots around a line without a readable date are left out', async () => {
+  const plan = await planLines(context, [
+    SNAPSHOT_HEADER,
+    '2024-01-31,asset,Cash,,1,EUR',
+    '2024-02-30,liability,Loans,,9,EUR',
+    '2024-02-29,asset,Cash,,2,EUR',
+    '2024-03-31,asset,Cash,,3,EUR',
+    'Total,,,,15,',
+  ]);
+
+  expect(plan).toMatchObject({
+    entries: [{ date: '2024-03-31' }],
+    incompleteCount: 2,
+  });
+});
+
 test('a preset is recognized in every language and letter case', async () => {
   const categories = await listCategories([
     'groceries',

@@ -6,6 +6,7 @@ import type { ImportPlan } from '../../domain/csv/importPlan';
 import { getRecordType } from '../../domain/csv/layout';
 import { createRowReader } from '../../domain/csv/sourceEntries';
 import { completeSpreadsheetEntries } from '../../domain/csv/spreadsheetEntries';
+import { listDatesAroundUndatedLines } from '../../domain/csv/undatedLines';
 import type { Language } from '../../domain/language';
 import { getCurrentDate, type OperationContext } from '../context';
 import type { ProgressListener } from '../progress';
@@ -78,11 +79,19 @@ export async function previewCsvImport(
     entry => parseEntry(entry, rules),
     scaleProgress(onProgress, 0.5, 0.9),
   );
+  const problems = results.filter(result => 'cause' in result);
+  const incompleteDates = [
+    ...problems.flatMap(problem => problem.date ?? []),
+    ...(table.format === 'snapshots'
+      ? listDatesAroundUndatedLines(sourceEntries, datesByText)
+      : []),
+  ];
   const plan = await context.database.read(connection =>
     compareWithLedger(connection, matcher, {
       recordType,
       entries: results.filter(result => 'category' in result),
-      problems: results.filter(result => 'cause' in result),
+      problems,
+      incompleteDates,
     }),
   );
   return { questions, conventions, plan };

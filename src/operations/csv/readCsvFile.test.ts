@@ -67,6 +67,16 @@ describe('a refused file', () => {
       },
     ],
     [
+      'a second table with other columns',
+      [
+        'Date,Cash,Loans',
+        '2023-12-31,1,2',
+        'Date,Loans,Cash',
+        '2024-01-31,2,1',
+      ],
+      { cause: 'secondHeader', lineNumber: 3 },
+    ],
+    [
       'two amount columns',
       [`${TRANSACTION_HEADER},Amount`, '2024-01-31,expense,4,EUR,Travel,,5'],
       { cause: 'duplicateColumn', columnNames: ['amount'] },

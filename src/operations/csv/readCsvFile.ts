@@ -7,7 +7,11 @@ import {
   MAX_FILE_MEGABYTES,
   type FileProblem,
 } from '../../domain/csv/importProblems';
-import { detectLayout, type CsvTable } from '../../domain/csv/layout';
+import {
+  buildTable,
+  detectLayout,
+  type CsvTable,
+} from '../../domain/csv/layout';
 import type { Language } from '../../domain/language';
 import type { PickedFile } from '../../services/fileSystem';
 import type { OperationContext } from '../context';
@@ -70,11 +74,10 @@ export async function readCsvFile(
   if ('cause' in allRows) {
     return allRows;
   }
-  const rows = allRows.filter(row => row.lineNumber > layout.header.lineNumber);
-  if (rows.length === 0) {
-    return { cause: 'noRows' };
+  const table = buildTable(layout, allRows);
+  if ('cause' in table) {
+    return table;
   }
-  const table = { ...layout, rows };
   if (table.format !== 'spreadsheet') {
     return { table, mappings: [] };
   }

@@ -56,6 +56,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   column: { flexGrow: 1 },
   laterColumn: { borderLeftWidth: 1, borderLeftColor: colors.border },
   dataRow: { borderTopWidth: 1, borderTopColor: colors.border },
-  cell: { paddingVertical: spacing.xs, paddingLeft: 6, paddingRight: 2 },
+  cell: { paddingVertical: spacing.xs, paddingHorizontal: 5 },
   headerCell: { backgroundColor: colors.surfaceMuted },
 }));

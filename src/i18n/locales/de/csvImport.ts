@@ -51,6 +51,8 @@ export const csvImport: typeof english = {
     noRows: 'Die Datei hat Spaltennamen, aber keine Beträge darunter.',
     notUtf8:
       'Die Datei ist kein UTF-8-Text. Öffne sie in deiner Tabellenkalkulation und speichere sie als „CSV UTF-8“.',
+    secondHeader:
+      'In Zeile {{lineNumber}} beginnt eine zweite Tabelle mit anderen Spalten. Speichere jede Tabelle als eigene Datei.',
     tooLarge:
       'Die Datei ist größer als {{megabytes}} MB. Teile sie nach Jahren auf und importiere die Teile einzeln.',
     unmatchedQuote:

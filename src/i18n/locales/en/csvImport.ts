@@ -49,6 +49,8 @@ export const csvImport = {
     noRows: 'The file has column names but no amounts below them.',
     notUtf8:
       'The file isn’t UTF-8 text. Open it in your spreadsheet app and save it as “CSV UTF-8”.',
+    secondHeader:
+      'Line {{lineNumber}} starts a second table with other columns. Save each table as its own file.',
     tooLarge:
       'The file is over {{megabytes}} MB. Split it by year and import the parts one by one.',
     unmatchedQuote:

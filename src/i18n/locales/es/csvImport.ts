@@ -51,6 +51,8 @@ export const csvImport: typeof english = {
     noRows: 'El archivo tiene nombres de columna, pero ningún importe debajo.',
     notUtf8:
       'El archivo no es texto UTF-8. Ábrelo en tu hoja de cálculo y guárdalo como «CSV UTF-8».',
+    secondHeader:
+      'En la línea {{lineNumber}} empieza otra tabla con columnas distintas. Guarda cada tabla en su propio archivo.',
     tooLarge:
       'El archivo supera los {{megabytes}} MB. Divídelo por años e importa las partes una a una.',
     unmatchedQuote:

@@ -51,6 +51,8 @@ export const csvImport: typeof english = {
     noRows: 'Le fichier a des noms de colonnes, mais aucun montant en dessous.',
     notUtf8:
       'Le fichier n’est pas du texte UTF-8. Ouvrez-le dans votre tableur et enregistrez-le en « CSV UTF-8 ».',
+    secondHeader:
+      'Un second tableau, avec d’autres colonnes, commence à la ligne {{lineNumber}}. Enregistrez chaque tableau dans son propre fichier.',
     tooLarge:
       'Le fichier dépasse {{megabytes}} Mo. Découpez-le par année et importez les parties une à une.',
     unmatchedQuote:
