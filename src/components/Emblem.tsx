@@ -1,19 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useCompactDisplay } from '../hooks/useCompactDisplay';
 import { radii } from '../styles/tokens';
 import { createThemedStyles } from '../styles/useTheme';
 import { Icon } from './Icon';
 
 export interface EmblemProps {
   icon: LucideIcon;
-  /** The diameter of the disc, without its ring. */
-  size?: number;
 }
 
 /** A large icon on a dark disc in a translucent ring, for use on the header gradient. */
-export function Emblem({ icon, size = 96 }: EmblemProps): ReactElement {
+export function Emblem({ icon }: EmblemProps): ReactElement {
   const styles = useStyles();
+  const size = useCompactDisplay() ? 56 : 96;
   return (
     <View style={[styles.ring, { padding: Math.round(size / 7) }]}>
       <View style={[styles.disc, { padding: size / 4 }]}>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { Footer } from '../../components/Footer';
 import { Gradient } from '../../components/Gradient';
 import { Logo } from '../../components/Logo';
@@ -62,7 +62,7 @@ export function LockScreen({
         </View>
       </ScreenScrollView>
       <Footer>
-        {hasFailed && <Banner tone="error" message={t('lock.failure')} />}
+        {hasFailed && <FailureBanner message={t('lock.failure')} />}
         <Button
           icon={method.icon}
           label={t(

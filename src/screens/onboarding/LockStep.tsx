@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Emblem } from '../../components/Emblem';
+import { FailureBanner } from '../../components/FailureBanner';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -46,7 +47,7 @@ export function LockStep({
   ) : (
     <>
       {failureMessage !== undefined && (
-        <Banner tone="error" message={failureMessage} />
+        <FailureBanner message={failureMessage} />
       )}
       <Button label={t('lock.onboarding.enable')} onPress={enableLock} />
       <Button

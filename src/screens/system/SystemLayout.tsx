@@ -1,15 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Emblem } from '../../components/Emblem';
+import { FailureBanner } from '../../components/FailureBanner';
 import { Footer } from '../../components/Footer';
 import { GradientHeader } from '../../components/GradientHeader';
 import { OverlayHost } from '../../components/overlays/OverlayHost';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { spacing } from '../../styles/tokens';
 
 export interface SystemLayoutProps {
@@ -22,8 +22,6 @@ export interface SystemLayoutProps {
   children: ReactNode;
 }
 
-const MIN_TALL_FRAME_HEIGHT = 720;
-
 /** A screen that stands outside the navigator, and so hosts its own sheets. */
 export function SystemLayout({
   icon,
@@ -33,11 +31,11 @@ export function SystemLayout({
   actions,
   children,
 }: SystemLayoutProps): ReactElement {
-  const isTall = useSafeAreaFrame().height >= MIN_TALL_FRAME_HEIGHT;
+  const isCompact = useCompactDisplay();
   const header = (
     <GradientHeader>
-      <View style={isTall && styles.tallPicture}>
-        <Emblem icon={icon} size={isTall ? 96 : 56} />
+      <View style={!isCompact && styles.tallPicture}>
+        <Emblem icon={icon} />
       </View>
     </GradientHeader>
   );
@@ -46,7 +44,7 @@ export function SystemLayout({
       <Screen>
         <ScreenScrollView header={header}>
           <View style={styles.titles}>
-            <AppText role="heading" variant={isTall ? 'title' : 'section'}>
+            <AppText role="heading" variant={isCompact ? 'section' : 'title'}>
               {title}
             </AppText>
             <AppText color="textSecondary">{message}</AppText>
@@ -55,7 +53,7 @@ export function SystemLayout({
         </ScreenScrollView>
         <Footer>
           {failureMessage !== undefined && (
-            <Banner tone="error" message={failureMessage} />
+            <FailureBanner message={failureMessage} />
           )}
           {actions}
         </Footer>

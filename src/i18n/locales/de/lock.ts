@@ -2,7 +2,7 @@ import type { lock as english } from '../en/lock';
 
 export const lock: typeof english = {
   title: 'Dotworth ist gesperrt',
-  message: 'Entsperre die App, um deine Finanzen zu sehen.',
+  message: 'Entsperre, um dein Geld zu sehen.',
   unlock: {
     unknown: 'Entsperren',
     faceId: 'Mit Face ID entsperren',
@@ -35,11 +35,11 @@ export const lock: typeof english = {
       'Sperre Dotworth so wie dein Handy. Du kannst das in den Einstellungen ändern.',
     timeout: {
       title: 'Sperrt sich von selbst',
-      message: 'Beim Start und nach einer Minute Pause',
+      message: 'Nach einer Minute Abwesenheit',
     },
     switcher: {
       title: 'Bleibt verborgen',
-      message: 'Keine Zahlen in der App-Übersicht',
+      message: 'Auch in der App-Übersicht',
     },
     passcode: {
       title: 'Nichts Neues zu merken',
