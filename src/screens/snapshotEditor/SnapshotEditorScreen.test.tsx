@@ -35,8 +35,18 @@ test('a keystroke renders only its row and the totals', async () => {
   await fireEvent.changeText(field, '25');
 
   expect(AppText.mock.calls.map(([props]) => props.children)).toEqual([
-    ...['Everyday', 'Savings', 'EUR25', 'EUR', 'was €100.00', '−€75.00'],
-    ...['Assets', '€525.00', 'Liabilities', '€0.00', 'Net worth', '€525.00'],
+    'Everyday',
+    'Savings',
+    'EUR25',
+    'EUR',
+    'was €100.00',
+    '−€75.00',
+    'Assets',
+    '€525.00',
+    'Liabilities',
+    '€0.00',
+    'Net worth',
+    '€525.00',
     'Save snapshot',
   ]);
 });

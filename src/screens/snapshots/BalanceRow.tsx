@@ -16,6 +16,7 @@ import { isRatePending } from '../../domain/exchangeRate';
 import type { SnapshotLine } from '../../domain/snapshot';
 import type { ComparedLine } from '../../domain/snapshotChange';
 import { useCategories } from '../../hooks/useCategories';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../styles/tokens';
 import { getLineName } from './lineText';
@@ -37,11 +38,12 @@ function HoldingRow({
   details,
   children,
 }: HoldingRowProps): ReactElement {
+  const { isNarrow } = useCompactDisplay();
   const { categoryId, label } = line;
   const category = useCategories().getCategory(categoryId);
   return (
     <ListRow
-      leading={<CategoryBadge category={category} />}
+      leading={!isNarrow && <CategoryBadge category={category} />}
       title={getLineName(line, category)}
       subtitle={label && category.displayName}
       tags={details}
@@ -64,6 +66,7 @@ export function BalanceRow({
   onPress,
 }: BalanceRowProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useCompactDisplay();
   const getRateText = useRateText();
   const showRate = useRateSheet();
   const { amountMinor, currency, convertedMinor, changeMinor } = line;
@@ -100,7 +103,7 @@ export function BalanceRow({
         {isNew && <Tag label={t('snapshots.line.new')} tone="accent" />}
       </HoldingRow>
       {isForeign && (
-        <View style={styles.rate}>
+        <View style={[styles.rate, !isNarrow && styles.indentedRate]}>
           <Pill
             icon={ArrowLeftRight}
             label={
@@ -146,7 +149,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingLeft: BADGE_COLUMN_WIDTH,
     paddingBottom: spacing.sm,
   },
+  indentedRate: { paddingLeft: BADGE_COLUMN_WIDTH },
 });

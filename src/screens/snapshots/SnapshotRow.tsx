@@ -74,8 +74,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xxs,
+    columnGap: spacing.xs,
   },
-  summary: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
+  summary: { flexGrow: 1, flexBasis: 92, minWidth: 0 },
   day: { fontSize: 18 },
 }));

@@ -44,14 +44,12 @@ export function Waterfall({
               <AppText style={styles.label}>
                 {t(`snapshots.change.parts.${name}`)}
               </AppText>
-              <View style={styles.amount}>
-                <AmountText
-                  amountMinor={amountMinor}
-                  sign="always"
-                  variant="body"
-                  weight="semiBold"
-                />
-              </View>
+              <AmountText
+                amountMinor={amountMinor}
+                sign="always"
+                variant="body"
+                weight="semiBold"
+              />
             </View>
             <View aria-hidden style={styles.track}>
               <View style={{ flex: offset }} />
@@ -76,9 +74,14 @@ export function Waterfall({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   part: { gap: 6 },
-  labelRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  label: { flex: 1 },
-  amount: { maxWidth: '55%' },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  label: { flexGrow: 1, flexBasis: 148 },
   track: {
     height: BAR_HEIGHT,
     flexDirection: 'row',
