@@ -120,3 +120,21 @@ test('an earlier summary stays readable after the subscription lapses', async ({
 
   await expect(app.getText('Written by AI · 25 Dec 2026')).toBeInViewport();
 });
+
+test('each of the six period types gets a summary', async ({ app }) => {
+  await openMonthWithEntries(app);
+
+  for (const periodType of [
+    /^Day/,
+    /^Week/,
+    /^Month/,
+    /^Quarter/,
+    /^Half-year/,
+    /^Year/,
+  ]) {
+    await app.pressButton(/^Period:/);
+    await app.selectOption(periodType);
+    await app.pressButton('Generate');
+    await expect(app.getText('Written by AI · Today')).toBeVisible();
+  }
+});

@@ -48,7 +48,13 @@ test('insights without transactions', async ({ app, t, captureScreen }) => {
   await captureScreen('insights-empty');
   await expireGracePeriod(app);
   await captureScreen('insights-unverified');
+});
+
+test('insights that fail to load', async ({ app, t, captureScreen }) => {
+  await app.launch({ scenario: 'subscriber' });
+  await openInsights(app, t);
   await app.setSwitches({ database: 'failingReads' });
   await app.pressButton(t('analytics.period.previous'));
+  await app.getText(t('common.loadFailure.title')).waitFor();
   await captureScreen('insights-load-failure');
 });

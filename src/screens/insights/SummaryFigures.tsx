@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import type { CashFlowTotals } from '../../domain/cashFlow';
 import { getSavingsRate } from '../../domain/summary';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../styles/tokens';
 
 export interface SummaryFiguresProps {
@@ -17,6 +18,8 @@ interface FigureProps {
   label: string;
   children: ReactNode;
 }
+
+const MIN_REGULAR_WIDTH = 280;
 
 function Figure({ label, children }: FigureProps): ReactElement {
   return (
@@ -32,25 +35,34 @@ function Figure({ label, children }: FigureProps): ReactElement {
 export function SummaryFigures({ totals }: SummaryFiguresProps): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
+  const { width, onLayout } = useLayoutSize();
+  const valueStyle =
+    width > 0 && width < MIN_REGULAR_WIDTH && styles.compactValue;
   const savingsRate = getSavingsRate(totals);
   return (
-    <Card variant="inset" style={styles.figures}>
+    <Card variant="inset" onLayout={onLayout} style={styles.figures}>
       <Figure label={t('common.income')}>
-        <AmountText amountMinor={totals.incomeMinor} />
+        <AmountText style={valueStyle} amountMinor={totals.incomeMinor} />
       </Figure>
       <Figure label={t('common.expenses')}>
-        <AmountText amountMinor={totals.expenseMinor} />
+        <AmountText style={valueStyle} amountMinor={totals.expenseMinor} />
       </Figure>
       {savingsRate === null ? (
         <Figure label={t('common.net')}>
           <AmountText
+            style={valueStyle}
             amountMinor={totals.netMinor}
             color={totals.netMinor < 0 ? 'negative' : 'textPrimary'}
           />
         </Figure>
       ) : (
         <Figure label={t('insights.savingsRate')}>
-          <AppText variant="emphasis" color="positive">
+          <AppText
+            variant="emphasis"
+            color="positive"
+            shrinkToFit
+            style={valueStyle}
+          >
             {formatPercent(savingsRate)}
           </AppText>
         </Figure>
@@ -67,5 +79,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: 10,
   },
+  compactValue: { fontSize: 14 },
   figure: { flexGrow: 1, maxWidth: '100%' },
 });

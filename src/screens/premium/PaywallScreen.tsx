@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { GradientHeader } from '../../components/GradientHeader';
 import { IconBadge } from '../../components/IconBadge';
@@ -22,10 +23,14 @@ import { AI_FEATURES } from './aiFeatures';
 import { PaywallFooter } from './PaywallFooter';
 import { PlanOptions, PlanOptionsSkeleton } from './PlanOptions';
 
+/** On a shorter display the features would push the second plan out of view, so the plans come first. */
+const MIN_REGULAR_HEIGHT = 720;
+
 export function PaywallScreen({
   navigation,
 }: NativeStackScreenProps<RootStackParamList, 'Paywall'>): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
   const { status } = useAppSelector(selectPremium);
   const { data: offers = [], isFetching, refetch } = useListPlanOffersQuery();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
@@ -60,19 +65,22 @@ export function PaywallScreen({
       </AppText>
     </GradientHeader>
   );
+  const features = (
+    <View>
+      {AI_FEATURES.map(({ key, icon, color }) => (
+        <ListRow
+          key={key}
+          leading={<IconBadge icon={icon} color={color} />}
+          title={t(`premium.paywall.${key}.title`)}
+          subtitle={t(`premium.paywall.${key}.message`)}
+        />
+      ))}
+    </View>
+  );
   return (
     <Screen background="surface">
       <ScreenScrollView header={header} contentStyle={styles.content}>
-        <View>
-          {AI_FEATURES.map(({ key, icon, color }) => (
-            <ListRow
-              key={key}
-              leading={<IconBadge icon={icon} color={color} />}
-              title={t(`premium.paywall.${key}.title`)}
-              subtitle={t(`premium.paywall.${key}.message`)}
-            />
-          ))}
-        </View>
+        {!isCompact && features}
         {isFetching && <PlanOptionsSkeleton />}
         {selectedOffer && (
           <PlanOptions
@@ -81,6 +89,7 @@ export function PaywallScreen({
             onSelect={setSelectedPlan}
           />
         )}
+        {isCompact && features}
       </ScreenScrollView>
       <PaywallFooter
         offer={selectedOffer}

@@ -70,9 +70,16 @@ export function DraftList({
     <Section
       title={t('smartEntry.drafts.title', { count: drafts.length })}
       accessory={
-        <AppText variant="caption" color="textSecondary" shrinkToFit>
-          {t('smartEntry.drafts.hint')}
-        </AppText>
+        <View style={styles.hint}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="right"
+            shrinkToFit
+          >
+            {t('smartEntry.drafts.hint')}
+          </AppText>
+        </View>
       }
     >
       <View style={styles.list}>
@@ -100,4 +107,4 @@ export function DraftList({
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: 10 } });
+const styles = StyleSheet.create({ hint: { width: 130 }, list: { gap: 10 } });

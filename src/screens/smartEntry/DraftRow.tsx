@@ -92,7 +92,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.sm },
-  transaction: { flex: 1 },
+  transaction: { flex: 1, marginRight: -spacing.xxs },
   note: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 6,

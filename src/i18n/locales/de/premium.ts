@@ -50,7 +50,7 @@ export const premium: typeof english = {
   },
   card: {
     title: 'Premium · {{plan}}',
-    renewal: 'Verlängert sich am {{date}}',
+    renewal: 'Verlängerung: {{date}}',
     features: 'Smarte Eingabe, Sprache und Berichte',
     retryHint: 'Geh online und tippe zum Prüfen',
   },
