@@ -13,7 +13,7 @@ export interface EmblemProps {
 /** A large icon on a dark disc in a translucent ring, for use on the header gradient. */
 export function Emblem({ icon }: EmblemProps): ReactElement {
   const styles = useStyles();
-  const size = useCompactDisplay() ? 56 : 96;
+  const size = useCompactDisplay().isShort ? 56 : 96;
   return (
     <View style={[styles.ring, { padding: Math.round(size / 7) }]}>
       <View style={[styles.disc, { padding: size / 4 }]}>

@@ -31,10 +31,10 @@ export function SystemLayout({
   actions,
   children,
 }: SystemLayoutProps): ReactElement {
-  const isCompact = useCompactDisplay();
+  const { isShort } = useCompactDisplay();
   const header = (
     <GradientHeader>
-      <View style={!isCompact && styles.tallPicture}>
+      <View style={!isShort && styles.tallPicture}>
         <Emblem icon={icon} />
       </View>
     </GradientHeader>
@@ -44,7 +44,7 @@ export function SystemLayout({
       <Screen>
         <ScreenScrollView header={header}>
           <View style={styles.titles}>
-            <AppText role="heading" variant={isCompact ? 'section' : 'title'}>
+            <AppText role="heading" variant={isShort ? 'section' : 'title'}>
               {title}
             </AppText>
             <AppText color="textSecondary">{message}</AppText>
