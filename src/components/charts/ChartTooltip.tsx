@@ -29,7 +29,7 @@ export function ChartTooltip({
   const { x, y } = point;
   const left = Math.max(
     0,
-    Math.min(x - width / 2, plotWidth - width + spacing.sm),
+    Math.min(x - width / 2, plotWidth - width + spacing.xxs),
   );
   const top = Math.min(0, y - height - spacing.sm);
   return (

@@ -27,6 +27,9 @@ export const MAX_DOT_RADIUS = 4;
 /** Below this gap between dots, their area shrinks in proportion to it. */
 const FULL_SIZE_DOT_GAP = 28;
 
+/** Keeps neighbouring dots from merging into a solid line. */
+const MAX_DOT_RADIUS_PER_GAP = 0.36;
+
 const MIN_POINT_SPACING = 2;
 
 function getDotRadius(points: PlotPoint[]): number {
@@ -36,7 +39,11 @@ function getDotRadius(points: PlotPoint[]): number {
     .map((dot, index) => dot.x - dots[index].x)
     .sort((first, second) => first - second);
   const medianGap = gaps[Math.floor(gaps.length / 2)] ?? Infinity;
-  return MAX_DOT_RADIUS * Math.sqrt(Math.min(1, medianGap / FULL_SIZE_DOT_GAP));
+  return Math.min(
+    MAX_DOT_RADIUS,
+    MAX_DOT_RADIUS * Math.sqrt(medianGap / FULL_SIZE_DOT_GAP),
+    medianGap * MAX_DOT_RADIUS_PER_GAP,
+  );
 }
 
 /** The first and the last day have a sample each, and the days between them share the rest evenly. */

@@ -68,7 +68,7 @@ export function Headline({
 }
 
 const styles = StyleSheet.create({
-  invitation: { maxWidth: 290, marginVertical: spacing.xs },
+  invitation: { maxWidth: 270, marginVertical: spacing.xs },
   netWorth: { marginTop: 6, gap: 2 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
