@@ -76,16 +76,21 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+    padding: spacing.sm,
     borderRadius: radii.control,
   },
-  content: { flex: 1, flexDirection: 'row', gap: 10, padding: spacing.sm },
+  // A long action label moves below the message.
+  content: { flexGrow: 1, flexBasis: '75%', flexDirection: 'row', gap: 10 },
   message: { flex: 1 },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: '35%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingRight: spacing.sm,
+    marginVertical: -spacing.sm,
   },
 });

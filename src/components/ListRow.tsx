@@ -35,29 +35,31 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        {typeof title === 'string' ? (
-          <AppText weight="medium" numberOfLines={2}>
-            {title}
-          </AppText>
-        ) : (
-          title
-        )}
-        <View style={styles.details}>
-          {subtitle ? (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={2}
-              style={styles.subtitle}
-            >
-              {subtitle}
+      <View style={styles.columns}>
+        <View style={styles.text}>
+          {typeof title === 'string' ? (
+            <AppText weight="medium" numberOfLines={2}>
+              {title}
             </AppText>
-          ) : null}
-          {tags}
+          ) : (
+            title
+          )}
+          <View style={styles.details}>
+            {subtitle ? (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={2}
+                style={styles.subtitle}
+              >
+                {subtitle}
+              </AppText>
+            ) : null}
+            {tags}
+          </View>
         </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon icon={ChevronRight} size={18} color="textSecondary" />
@@ -86,7 +88,16 @@ const styles = StyleSheet.create({
   },
   rowWithFooter: { flexWrap: 'wrap', rowGap: 2 },
   footer: { width: '100%' },
-  text: { flex: 1 },
+  // Trailing content that would leave the text less than its basis moves to a line of its own.
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexBasis: '42%', minWidth: 0 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -95,6 +106,6 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   subtitle: { flexShrink: 1 },
-  trailing: { maxWidth: '45%', alignItems: 'flex-end' },
+  trailing: { maxWidth: '100%', alignItems: 'flex-end' },
   chevron: { marginLeft: -6, marginRight: -2 },
 });
