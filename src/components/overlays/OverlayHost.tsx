@@ -33,6 +33,9 @@ export interface OverlayHostProps {
   children: ReactNode;
 }
 
+/** Whether a sheet or dialog is open above this component. */
+export const IsBehindOverlayContext = createContext(false);
+
 const ShowOverlayContext = createContext<ShowOverlay | null>(null);
 const OverlayStateContext = createContext<OverlayState | null>(null);
 
@@ -82,7 +85,9 @@ export function OverlayHost({
         collapsable={false}
         style={styles.content}
       >
-        {children}
+        <IsBehindOverlayContext value={topEntry !== undefined}>
+          {children}
+        </IsBehindOverlayContext>
       </View>
       {entries.map(entry => (
         <View
@@ -94,7 +99,9 @@ export function OverlayHost({
           <OverlayStateContext
             value={{ ...entry, isTop: isFocused && entry === topEntry }}
           >
-            {entry.element}
+            <IsBehindOverlayContext value={entry !== topEntry}>
+              {entry.element}
+            </IsBehindOverlayContext>
           </OverlayStateContext>
         </View>
       ))}
