@@ -244,18 +244,15 @@ const DEFAULT_ICONS: Record<CategoryKind, CategoryIcon> = {
   expense: 'shopping-bag',
 };
 
-/** A new category starts with a color that no other of its kind has, while one is left. */
+/** A new category starts with the color that its kind uses least. Gray is left to "Other". */
 export function suggestAppearance(
   kind: CategoryKind,
   otherCategories: Category[],
 ): Pick<Category, 'icon' | 'color'> {
-  const unusedColor = CATEGORY_COLORS.find(color =>
-    otherCategories.every(other => other.color !== color),
-  );
-  return {
-    icon: DEFAULT_ICONS[kind],
-    color:
-      unusedColor ??
-      CATEGORY_COLORS[otherCategories.length % CATEGORY_COLORS.length],
-  };
+  const countUses = (color: CategoryColor): number =>
+    otherCategories.filter(other => other.color === color).length;
+  const [color] = CATEGORY_COLORS.filter(
+    candidate => candidate !== 'gray',
+  ).sort((first, second) => countUses(first) - countUses(second));
+  return { icon: DEFAULT_ICONS[kind], color };
 }
