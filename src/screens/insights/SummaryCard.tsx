@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { useSnackbar } from '../../components/overlays/SnackbarHost';
 import { getToday } from '../../domain/calendarDate';
+import { useAnnouncer } from '../../hooks/useAnnouncer';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import type { PeriodInsights, SummaryQuery } from '../../operations/summaries';
@@ -31,6 +32,7 @@ export function SummaryCard({
   insights: { totals, summary, isOutdated, canSummarize },
 }: SummaryCardProps): ReactElement {
   const { t } = useTranslation();
+  const announceMessage = useAnnouncer();
   const { formatPeriod, formatRelativeDate } = useFormatter();
   const { clock, haptics } = useServices();
   const { requestAiAccess } = useAiGuard();
@@ -46,7 +48,7 @@ export function SummaryCard({
       showSnackbar({ message: t('insights.unchanged') });
     } else if (result) {
       haptics.trigger('success');
-      AccessibilityInfo.announceForAccessibility(t('insights.ready'));
+      announceMessage(t('insights.ready'));
     }
   }
 

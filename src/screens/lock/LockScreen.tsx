@@ -1,15 +1,11 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FailureBanner } from '../../components/FailureBanner';
-import { Footer } from '../../components/Footer';
-import { Gradient } from '../../components/Gradient';
+import { GradientScreen } from '../../components/GradientScreen';
 import { Logo } from '../../components/Logo';
-import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { AuthenticationResult } from '../../services/biometrics';
 import { spacing } from '../../styles/tokens';
 import { useUnlockMethod } from './useUnlockMethod';
@@ -25,7 +21,6 @@ export function LockScreen({
   onRequestUnlock,
 }: LockScreenProps): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const method = useUnlockMethod();
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -41,53 +36,37 @@ export function LockScreen({
   }, [promptRequestCount]);
 
   return (
-    <Screen>
-      <Gradient name="header" />
-      <ScreenScrollView
-        contentStyle={[styles.content, { paddingTop: insets.top + spacing.xl }]}
-      >
-        <Logo size={88} />
-        <View style={styles.titles}>
-          <AppText
-            role="heading"
-            variant="title"
-            color="onHeader"
-            align="center"
-          >
-            {t('lock.title')}
-          </AppText>
-          <AppText color="onHeaderSecondary" align="center">
-            {t('lock.message')}
-          </AppText>
-        </View>
-      </ScreenScrollView>
-      <Footer>
-        {hasFailed && <FailureBanner message={t('lock.failure')} />}
-        <Button
-          icon={method.icon}
-          label={t(
-            `lock.unlock.${method.name === 'none' ? 'unknown' : method.name}`,
+    <GradientScreen
+      picture={<Logo size={88} />}
+      title={t('lock.title')}
+      message={t('lock.message')}
+      footer={
+        <>
+          {hasFailed && <FailureBanner message={t('lock.failure')} />}
+          <Button
+            icon={method.icon}
+            label={t(
+              `lock.unlock.${method.name === 'none' ? 'unknown' : method.name}`,
+            )}
+            onPress={requestUnlock}
+          />
+          {!method.lacksBiometrics && (
+            <AppText
+              variant="caption"
+              weight="medium"
+              color="onHeaderSecondary"
+              align="center"
+              style={styles.hint}
+            >
+              {t('lock.passcodeHint')}
+            </AppText>
           )}
-          onPress={requestUnlock}
-        />
-        {!method.lacksBiometrics && (
-          <AppText
-            variant="caption"
-            weight="medium"
-            color="onHeaderSecondary"
-            align="center"
-            style={styles.hint}
-          >
-            {t('lock.passcodeHint')}
-          </AppText>
-        )}
-      </Footer>
-    </Screen>
+        </>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
-  titles: { gap: spacing.sm },
   hint: { paddingVertical: spacing.xs },
 });

@@ -1,7 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
-import { Banner } from '../../components/Banner';
+import { FailureBanner } from '../../components/FailureBanner';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { toOperationError } from '../../store/operationError';
 
@@ -22,16 +21,9 @@ export function AiFailureBanner({
 }: AiFailureBannerProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const message = getErrorMessage(error);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
   return (
-    <Banner
-      tone="error"
-      message={message}
+    <FailureBanner
+      message={getErrorMessage(error)}
       action={
         isRetryable(error)
           ? { label: t('common.retry'), onPress: onRetry }

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import type { Tone } from '../../components/tone';
 import type { PlanOffer } from '../../domain/entitlement';
+import { useAnnouncer } from '../../hooks/useAnnouncer';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { BillingResult } from '../../operations/entitlement';
 import type { BillingErrorCode } from '../../services/billing';
@@ -38,6 +38,7 @@ export function PaywallFooter({
   onReloadOffers,
 }: PaywallFooterProps): ReactElement {
   const { t } = useTranslation();
+  const announceMessage = useAnnouncer();
   const { formatAmount } = useFormatter();
   const dispatch = useAppDispatch();
   const [requestNotice, setRequestNotice] = useState<Notice | null>(null);
@@ -46,9 +47,7 @@ export function PaywallFooter({
 
   function showNotice(newNotice: Notice): void {
     setRequestNotice(newNotice);
-    AccessibilityInfo.announceForAccessibility(
-      t(`premium.paywall.notices.${newNotice}`),
-    );
+    announceMessage(t(`premium.paywall.notices.${newNotice}`));
   }
 
   async function trackRequest(request: {

@@ -2,7 +2,6 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { FieldError } from '../../components/FieldError';
 import {
@@ -10,6 +9,7 @@ import {
   validateEntryText,
 } from '../../domain/smartEntry';
 import type { RecordingError } from '../../domain/voice';
+import { useAnnouncer } from '../../hooks/useAnnouncer';
 import { useScreenReader } from '../../hooks/useScreenReader';
 import { useServices } from '../../hooks/useServices';
 import { AiFailureBanner } from '../premium/AiFailureBanner';
@@ -30,6 +30,7 @@ function RecordingErrorBanner({
   isScreenReaderEnabled,
 }: RecordingErrorBannerProps): ReactElement {
   const { t } = useTranslation();
+  const announceMessage = useAnnouncer();
   const { permissions } = useServices();
   const key =
     error === 'tooShort' && isScreenReaderEnabled ? 'tooShortTap' : error;
@@ -40,8 +41,8 @@ function RecordingErrorBanner({
   };
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    announceMessage(message);
+  }, [announceMessage, message]);
 
   return (
     <Banner

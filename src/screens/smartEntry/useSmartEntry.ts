@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useOverlayState } from '../../components/overlays/OverlayHost';
 import { useDialogs } from '../../components/overlays/useDialogs';
 import { appendLine, validateEntryText } from '../../domain/smartEntry';
 import type { RecordingError } from '../../domain/voice';
+import { useAnnouncer } from '../../hooks/useAnnouncer';
 import type { EntryText } from '../../operations/smartEntry';
 import {
   deleteRecording,
@@ -40,6 +41,7 @@ const IDLE: SmartEntryStatus = { type: 'idle' };
 /** The state of the Smart side. The entry sheet holds it, so that it survives a switch to Manual. */
 export function useSmartEntry(): SmartEntryState {
   const { t } = useTranslation();
+  const announceMessage = useAnnouncer();
   const dispatch = useAppDispatch();
   const { confirmAction } = useDialogs();
   const { requestAiAccess } = useAiGuard();
@@ -79,7 +81,7 @@ export function useSmartEntry(): SmartEntryState {
       const result = await dispatch(requestDrafts(entryText)).unwrap();
       draftsState.replaceDrafts(result, entryText.text);
       setStatus(IDLE);
-      AccessibilityInfo.announceForAccessibility(
+      announceMessage(
         t('smartEntry.drafts.title', { count: result.drafts.length }),
       );
     } catch (error) {
