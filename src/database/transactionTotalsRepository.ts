@@ -62,13 +62,20 @@ export async function selectDailyCashFlows(
   connection: SqlConnection,
   { startDate, endDate }: DateRange,
 ): Promise<DailyCashFlow[]> {
-  const cashFlows = await connection.execute<DailyCashFlow>(
-    `SELECT date, ${NET_TOTAL} AS cashFlowMinor FROM transactions
-    WHERE date BETWEEN ? AND ? GROUP BY date ORDER BY date`,
+  // Parsing two JSON arrays is faster than the driver's conversion of thousands of rows.
+  // The cast keeps every digit, which SQLite's JSON does not for a REAL.
+  const [row] = await connection.execute<{ dates: string; totals: string }>(
+    `SELECT json_group_array(date) AS dates, json_group_array(CAST(total AS INTEGER)) AS totals FROM (
+      SELECT date, ${NET_TOTAL} AS total FROM transactions WHERE date BETWEEN ? AND ? GROUP BY date ORDER BY date
+    )`,
     [startDate, endDate],
   );
-  cashFlows.forEach(({ cashFlowMinor }) => requireSafeTotal(cashFlowMinor));
-  return cashFlows;
+  const dates: CalendarDate[] = JSON.parse(row.dates);
+  const totals: number[] = JSON.parse(row.totals);
+  return dates.map((date, index) => ({
+    date,
+    cashFlowMinor: requireSafeTotal(totals[index]),
+  }));
 }
 
 export function selectCategoryCashFlows(

@@ -3,12 +3,14 @@ import {
   addExpense,
   addIncome,
   addSnapshot,
+  buildExpense,
 } from '../../dev/testing/ledgerBuilders';
 import {
   getCurrentNetWorth,
   getNetWorthOnDate,
   getTrajectory,
 } from './netWorth';
+import { addTransactions } from './transactions';
 
 let context;
 
@@ -63,4 +65,15 @@ test('a snapshot saved in Tokyo is still current in Denver, where it is dated to
     date: '2027-04-01',
     netWorthMinor: 42,
   });
+});
+
+test('a day’s total of 16 digits reaches the chart exactly', async () => {
+  await addTransactions(context, [
+    ...Array(20).fill(buildExpense({ amountMinor: 99_999_999_999_900 })),
+    buildExpense({ amountMinor: 7 }),
+  ]);
+
+  const { points } = await getTrajectory(context);
+
+  expect(points.at(-1).netWorthMinor).toBe(-1_999_999_998_948_007);
 });
