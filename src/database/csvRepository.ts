@@ -5,17 +5,12 @@ import type {
 } from '../domain/csv/exportFormat';
 import type { TransactionCursor } from '../domain/transaction';
 import type { SqlConnection } from '../services/database';
+import type { PageQuery } from './sql';
 
 export interface ExportCounts {
   snapshotCount: number;
   lineCount: number;
   transactionCount: number;
-}
-
-/** A page of a keyset query starts after `cursor`, the last row of the previous page. */
-export interface PageRequest<Row> {
-  cursor: Row | null;
-  limit: number;
 }
 
 export type LineRow = ExportedLine & { position: number; holdingId: string };
@@ -36,7 +31,7 @@ export async function selectExportCounts(
 /** The lines of all snapshots, oldest first. */
 export function selectLineRows(
   connection: SqlConnection,
-  { cursor, limit }: PageRequest<LineRow>,
+  { cursor, limit }: PageQuery<LineRow>,
 ): Promise<LineRow[]> {
   return connection.execute(
     `SELECT date, position, note, holding_id AS holdingId, category_id AS categoryId, label,
@@ -50,7 +45,7 @@ export function selectLineRows(
 /** Oldest first, upcoming ones included. */
 export function selectTransactionRows(
   connection: SqlConnection,
-  { cursor, limit }: PageRequest<TransactionRow>,
+  { cursor, limit }: PageQuery<TransactionRow>,
   { startDate = MIN_DATE, endDate = MAX_DATE }: Partial<DateRange> = {},
 ): Promise<TransactionRow[]> {
   return connection.execute(

@@ -25,7 +25,7 @@ import {
   getCurrentTimestamp,
   type OperationContext,
 } from '../context';
-import { readPages } from '../csv/batches';
+import { readPages } from '../batches';
 import type { ProgressListener } from '../progress';
 import { loadSettings } from '../settings';
 

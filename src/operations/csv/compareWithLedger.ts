@@ -21,7 +21,7 @@ import {
 } from '../../domain/csv/importPlan';
 import type { RowProblem } from '../../domain/csv/importProblems';
 import type { SqlConnection } from '../../services/database';
-import { mapInBatches, readPages } from './batches';
+import { mapInBatches, readPages } from '../batches';
 
 interface ParsedFile {
   recordType: RecordType;

@@ -18,7 +18,7 @@ import type { Language } from '../../domain/language';
 import type { SqlConnection } from '../../services/database';
 import { getCurrentDate, type OperationContext } from '../context';
 import type { ProgressListener } from '../progress';
-import { readPages } from './batches';
+import { readPages } from '../batches';
 import { loadCategoryMatcher } from './loadCategoryMatcher';
 
 export interface ExportRequest {

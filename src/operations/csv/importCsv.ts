@@ -22,7 +22,7 @@ import { convertRecords } from '../conversion';
 import { createId } from '../createId';
 import { yieldToEventLoop, type ProgressListener } from '../progress';
 import { writeTransactions } from '../transactions';
-import { mapInBatches, readPages } from './batches';
+import { mapInBatches, readPages } from '../batches';
 import { compareWithLedger } from './compareWithLedger';
 import { loadCategoryMatcher } from './loadCategoryMatcher';
 

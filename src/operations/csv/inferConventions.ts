@@ -14,7 +14,7 @@ import {
 import { hasExportHeader, type CsvLayout } from '../../domain/csv/layout';
 import type { SourceEntry } from '../../domain/csv/sourceEntries';
 import type { ProgressListener } from '../progress';
-import { mapInBatches, scaleProgress } from './batches';
+import { mapInBatches, scaleProgress } from '../batches';
 
 const EXPORTED_AMOUNT = /^\d+(\.\d+)?$/;
 

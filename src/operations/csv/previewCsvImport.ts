@@ -10,7 +10,7 @@ import { listDatesAroundUndatedLines } from '../../domain/csv/undatedLines';
 import type { Language } from '../../domain/language';
 import { getCurrentDate, type OperationContext } from '../context';
 import type { ProgressListener } from '../progress';
-import { mapInBatches, scaleProgress } from './batches';
+import { mapInBatches, scaleProgress } from '../batches';
 import { compareWithLedger } from './compareWithLedger';
 import { inferConventions } from './inferConventions';
 import { loadCategoryMatcher } from './loadCategoryMatcher';

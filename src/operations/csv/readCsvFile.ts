@@ -13,7 +13,7 @@ import {
   type CsvTable,
 } from '../../domain/csv/layout';
 import type { Language } from '../../domain/language';
-import type { PickedFile } from '../../services/fileSystem';
+import { isEncodingError, type PickedFile } from '../../services/fileSystem';
 import type { OperationContext } from '../context';
 import { getDisplayCurrency } from '../displayCurrency';
 import { yieldToEventLoop, type ProgressListener } from '../progress';
@@ -45,8 +45,7 @@ async function readText(file: PickedFile): Promise<string | FileProblem> {
     const text = await file.readText();
     return /\S/.test(text) ? text : { cause: 'empty' };
   } catch (error) {
-    // TextDecoder reports invalid UTF-8 as a TypeError; any other error is a failed read.
-    if ((error as Error).name === 'TypeError') {
+    if (isEncodingError(error)) {
       return { cause: 'notUtf8' };
     }
     throw error;

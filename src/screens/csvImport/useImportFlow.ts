@@ -4,7 +4,7 @@ import type { Conventions } from '../../domain/csv/conventions';
 import type { ImportPlan } from '../../domain/csv/importPlan';
 import type { FileProblem } from '../../domain/csv/importProblems';
 import { useServices } from '../../hooks/useServices';
-import { scaleProgress } from '../../operations/csv/batches';
+import { scaleProgress } from '../../operations/batches';
 import type { ImportResult } from '../../operations/csv/importCsv';
 import type { ImportPreview } from '../../operations/csv/previewCsvImport';
 import type { CsvSource } from '../../operations/csv/readCsvFile';

@@ -1,14 +1,14 @@
-import type { PageRequest } from '../../database/csvRepository';
-import { splitIntoBatches } from '../../domain/collections';
+import type { PageQuery } from '../database/sql';
+import { splitIntoBatches } from '../domain/collections';
 import {
   BATCH_SIZE,
   yieldToEventLoop,
   type ProgressListener,
-} from '../progress';
+} from './progress';
 
 /** Passes each non-empty page of a keyset query to `onPage`, yielding to the event loop between pages. */
 export async function readPages<Row>(
-  selectPage: (page: PageRequest<Row>) => Promise<Row[]>,
+  selectPage: (page: PageQuery<Row>) => Promise<Row[]>,
   onPage: (rows: Row[], readCount: number) => void,
 ): Promise<void> {
   let readCount = 0;
