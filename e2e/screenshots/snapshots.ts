@@ -19,7 +19,7 @@ function getAmountField({ app, t }, name) {
 test('snapshot list and detail', async ({ app, t, captureScreen }) => {
   await openList({ app, t }, { scenario: 'demo' });
   await expect(app.getText('Car loan paid off')).toBeVisible();
-  await expect(app.getText(t('snapshots.incomplete'))).toHaveCount(0);
+  await expect(app.getText(t('common.incomplete'))).toHaveCount(0);
   await captureScreen('snapshots-list');
   await app.pressButton(/Car loan paid off/);
   await captureScreen('snapshot-detail');
@@ -107,7 +107,7 @@ for (const [name, options] of Object.entries({
     await openList({ app, t }, options);
     const row = app.getButton(/Revalued after|Car loan paid off/);
     await expect(row).toBeVisible();
-    await expect(app.getText(t('snapshots.incomplete'))).toHaveCount(0);
+    await expect(app.getText(t('common.incomplete'))).toHaveCount(0);
     await captureScreen(`snapshots-${name}`);
     await row.click();
     await captureScreen(`snapshot-detail-${name}`, { height: 1200 });

@@ -6,15 +6,15 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
-import { getChangePrecision } from '../ChangeText';
-import { Pill, type PillProps } from '../Pill';
 import { selectRangePoints, type ChartRange } from '../../domain/chartRange';
 import { getChangeRatio } from '../../domain/money';
 import type { TrajectoryPoint } from '../../domain/netWorth';
 import { useFormatter } from '../../hooks/useFormatter';
 import { HIDDEN_AMOUNT } from '../../i18n/numberFormatter';
 import { spacing } from '../../styles/tokens';
+import { AppText } from '../AppText';
+import { getChangePrecision } from '../ChangeText';
+import { Pill, type PillProps } from '../Pill';
 
 export interface RangeChangeProps {
   points: TrajectoryPoint[];
@@ -35,7 +35,7 @@ export function RangeChange({
 
   function describeChange(): Pick<PillProps, 'icon' | 'label'> {
     if (isIncomplete) {
-      return { icon: CircleAlert, label: t('dashboard.incomplete') };
+      return { icon: CircleAlert, label: t('common.incomplete') };
     }
     if (points.length === 1) {
       return { icon: Flag, label: t('dashboard.netWorth.firstSnapshot') };

@@ -60,7 +60,7 @@ export function TrajectoryLegend({
         <PointMarker point={DOT} radius={MAX_DOT_RADIUS} />
       </LegendItem>
       {hasIncompleteSnapshot && (
-        <LegendItem label={t('dashboard.incomplete')}>
+        <LegendItem label={t('common.incomplete')}>
           <PointMarker
             point={{ ...DOT, isIncomplete: true }}
             radius={MAX_DOT_RADIUS}

@@ -17,8 +17,8 @@ import type { CalendarDate } from '../../domain/calendarDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { ChartTooltip } from './ChartTooltip';
-import type { PointTypeLabels } from './TrajectoryLegend';
 import { findNearestPoint, type TrajectoryLayout } from './trajectoryLayout';
+import type { PointTypeLabels } from './TrajectoryLegend';
 import { useSpokenAmount } from './useSpokenAmount';
 
 export interface TrajectoryPointerHandle {
@@ -63,7 +63,7 @@ export function TrajectoryPointer({
   const caption = [
     formatDate(point.date),
     pointTypeLabels[point.pointType],
-    ...(point.isIncomplete ? [t('dashboard.incomplete')] : []),
+    ...(point.isIncomplete ? [t('common.incomplete')] : []),
   ].join(' · ');
 
   const isSnapshotSelected = selectedPoint?.pointType === 'snapshot';

@@ -5,7 +5,7 @@ import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { CategoryBadge } from '../../components/CategoryBadge';
 import type { CategorySegment } from '../../components/charts/useCategorySegments';
-import { Tag } from '../../components/Tag';
+import { IncompleteTag } from '../../components/IncompleteTag';
 import { Touchable } from '../../components/Touchable';
 import type { CategoryTotal } from '../../domain/cashFlow';
 import { radii, spacing } from '../../styles/tokens';
@@ -41,9 +41,7 @@ export function CategoryBar({
                 {shareText}
               </AppText>
             )}
-            {excludedCount > 0 && (
-              <Tag tone="warning" label={t('dashboard.incomplete')} />
-            )}
+            {excludedCount > 0 && <IncompleteTag />}
           </View>
           <View style={styles.amount}>
             {hasTotal && <AmountText amountMinor={totalMinor} />}

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CategoryBadge } from '../../components/CategoryBadge';
+import { IncompleteTag } from '../../components/IncompleteTag';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
-import { Tag } from '../../components/Tag';
 import { isBalanceKind, type CategoryWithUsage } from '../../domain/category';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../styles/tokens';
@@ -46,9 +46,7 @@ export function CategoryRow({ category }: CategoryRowProps): ReactElement {
           subtitle={getUsageText()}
           tags={
             latestBalance &&
-            latestBalance.excludedCount > 0 && (
-              <Tag label={t('categories.incomplete')} tone="warning" />
-            )
+            latestBalance.excludedCount > 0 && <IncompleteTag />
           }
           hasChevron={!archived}
           onPress={() =>

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { CategoryBadge } from '../../components/CategoryBadge';
 import { ChangeText } from '../../components/ChangeText';
 import { useCategorySegments } from '../../components/charts/useCategorySegments';
+import { IncompleteTag } from '../../components/IncompleteTag';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { Tag } from '../../components/Tag';
 import type { KindAllocation } from '../../domain/allocation';
 import { radii, spacing } from '../../styles/tokens';
 
@@ -24,7 +23,6 @@ export function AllocationCard({
   allocation,
   isLiability,
 }: AllocationCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const segments = useCategorySegments(allocation.categories);
 
@@ -60,11 +58,7 @@ export function AllocationCard({
           leading={<CategoryBadge category={category} />}
           title={category.displayName}
           subtitle={segment.hasTotal ? segment.shareText : undefined}
-          tags={
-            segment.excludedCount > 0 && (
-              <Tag tone="warning" label={t('dashboard.incomplete')} />
-            )
-          }
+          tags={segment.excludedCount > 0 && <IncompleteTag />}
           trailing={
             <>
               {segment.hasTotal && (

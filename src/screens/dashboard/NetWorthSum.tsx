@@ -8,9 +8,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountText } from '../../components/AmountText';
 import { IconBadge } from '../../components/IconBadge';
+import { IncompleteTag } from '../../components/IncompleteTag';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { Tag } from '../../components/Tag';
 import { addDays } from '../../domain/calendarDate';
 import type { NetWorth } from '../../domain/netWorth';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -30,11 +30,7 @@ function TotalRow({ netWorth }: { netWorth: NetWorth }): ReactElement {
           ? 'common.netWorth'
           : 'dashboard.sum.estimateTotal',
       )}
-      tags={
-        netWorth.excludedCount > 0 && (
-          <Tag tone="warning" label={t('dashboard.incomplete')} />
-        )
-      }
+      tags={netWorth.excludedCount > 0 && <IncompleteTag />}
       trailing={
         <AmountText amountMinor={netWorth.netWorthMinor} weight="bold" />
       }

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
+import { IncompleteTag } from '../../components/IncompleteTag';
 import { useRateSheet } from '../../components/rates/useRateSheet';
 import { listActiveLines } from '../../domain/snapshotDraft';
 import {
@@ -15,7 +16,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
 import type { LiveRates } from '../../store/useRates';
 import { spacing } from '../../styles/tokens';
-import { IncompleteTag } from '../snapshots/IncompleteTag';
 import { useDraftSelector } from './draftStore';
 import { RunningTotals, Total } from './RunningTotals';
 

@@ -8,13 +8,13 @@ import { AppText } from '../../components/AppText';
 import { GradientHeader } from '../../components/GradientHeader';
 import { HeroAmount } from '../../components/HeroAmount';
 import { IconButton } from '../../components/IconButton';
+import { IncompleteTag } from '../../components/IncompleteTag';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Pill } from '../../components/Pill';
 import { Skeleton } from '../../components/Skeleton';
 import type { SnapshotSummary } from '../../domain/snapshot';
 import { useFormatter } from '../../hooks/useFormatter';
 import { radii, spacing } from '../../styles/tokens';
-import { IncompleteTag } from './IncompleteTag';
 
 export interface DetailHeaderProps {
   /** `undefined` while loading, and `null` when there is nothing to show. */

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { ChangeText } from '../../components/ChangeText';
+import { IncompleteTag } from '../../components/IncompleteTag';
 import { ListRow } from '../../components/ListRow';
 import type { SnapshotListItem } from '../../domain/snapshot';
 import { useFormatter } from '../../hooks/useFormatter';
 import { capitalizeText } from '../../i18n/dateFormatter';
 import { radii, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../styles/useTheme';
-import { IncompleteTag } from './IncompleteTag';
 
 export interface SnapshotRowProps {
   snapshot: SnapshotListItem;

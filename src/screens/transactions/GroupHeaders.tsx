@@ -47,7 +47,7 @@ export function DayHeader({
           <View style={styles.total}>
             {excludedCount > 0 && (
               <AppText {...CAPTION_PROPS} color="warning">
-                {t('transactions.incomplete')}
+                {t('common.incomplete')}
               </AppText>
             )}
             {netMinor === null ? (

@@ -7,7 +7,6 @@ export const categories: typeof english = {
   newCategory: 'Neue Kategorie',
   addOwn: 'Eigene hinzufügen',
   edit: 'Kategorie bearbeiten',
-  incomplete: 'Unvollständig',
   restore: 'Zurückholen',
   restoreNamed: '{{name}} zurückholen',
   restored: '„{{name}}“ zurückgeholt',

@@ -27,6 +27,7 @@ export const common: typeof english = {
   note: 'Notiz',
   noChange: 'Unverändert',
   hiddenAmount: 'Betrag ausgeblendet',
+  incomplete: 'Unvollständig',
   ratePending: 'Kurs ausstehend',
   addTransaction: 'Buchung hinzufügen',
   tabs: {

@@ -25,7 +25,6 @@ export const dashboard: typeof english = {
     since: 'seit {{date}}',
     firstSnapshot: 'Dein erster Stand',
   },
-  incomplete: 'Unvollständig',
   sum: {
     title: 'So setzt es sich zusammen',
     snapshot: 'Letzter Stand',

@@ -5,7 +5,6 @@ export const snapshots: typeof english = {
   edit: 'Stand bearbeiten',
   saved: 'Stand gespeichert',
   showChange: 'Veränderung',
-  incomplete: 'Unvollständig',
   enterRate: 'Kurs eingeben',
   balanceCount_one: '{{count, integer}} Position',
   balanceCount_other: '{{count, integer}} Positionen',

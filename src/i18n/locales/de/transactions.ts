@@ -3,7 +3,6 @@ import type { transactions as english } from '../en/transactions';
 export const transactions: typeof english = {
   search: 'Notizen durchsuchen',
   notInTotals: 'Nicht in Summen',
-  incomplete: 'Unvollständig',
   totalTooLarge: 'Summe zu groß',
   upcoming: {
     title: 'Anstehend',

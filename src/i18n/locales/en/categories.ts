@@ -5,7 +5,6 @@ export const categories = {
   newCategory: 'New category',
   addOwn: 'Add your own',
   edit: 'Edit category',
-  incomplete: 'Incomplete',
   restore: 'Restore',
   restoreNamed: 'Restore {{name}}',
   restored: '{{name}} restored',

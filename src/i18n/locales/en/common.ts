@@ -25,6 +25,7 @@ export const common = {
   note: 'Note',
   noChange: 'No change',
   hiddenAmount: 'Amount hidden',
+  incomplete: 'Incomplete',
   ratePending: 'Rate pending',
   addTransaction: 'Add a transaction',
   tabs: {

@@ -23,7 +23,6 @@ export const dashboard = {
     since: 'since {{date}}',
     firstSnapshot: 'Your first snapshot',
   },
-  incomplete: 'Incomplete',
   sum: {
     title: 'How it adds up',
     snapshot: 'Last snapshot',

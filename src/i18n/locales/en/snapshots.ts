@@ -3,7 +3,6 @@ export const snapshots = {
   edit: 'Edit snapshot',
   saved: 'Snapshot saved',
   showChange: 'What changed',
-  incomplete: 'Incomplete',
   enterRate: 'Enter rate',
   balanceCount_one: '{{count, integer}} balance',
   balanceCount_other: '{{count, integer}} balances',

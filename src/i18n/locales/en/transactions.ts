@@ -1,7 +1,6 @@
 export const transactions = {
   search: 'Search notes',
   notInTotals: 'Not in totals',
-  incomplete: 'Incomplete',
   totalTooLarge: 'Too large to total',
   upcoming: {
     title: 'Upcoming',

@@ -7,7 +7,6 @@ export const categories: typeof english = {
   newCategory: 'Nueva categoría',
   addOwn: 'Añadir una propia',
   edit: 'Editar categoría',
-  incomplete: 'Incompleto',
   restore: 'Restaurar',
   restoreNamed: 'Restaurar {{name}}',
   restored: 'Categoría «{{name}}» restaurada',

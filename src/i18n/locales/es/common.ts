@@ -27,6 +27,7 @@ export const common: typeof english = {
   note: 'Nota',
   noChange: 'Sin cambios',
   hiddenAmount: 'Importe oculto',
+  incomplete: 'Incompleto',
   ratePending: 'Cambio pendiente',
   addTransaction: 'Añadir un movimiento',
   tabs: {

@@ -25,7 +25,6 @@ export const dashboard: typeof english = {
     since: 'desde el {{date}}',
     firstSnapshot: 'Tu primer balance',
   },
-  incomplete: 'Incompleto',
   sum: {
     title: 'Cómo se calcula',
     snapshot: 'Último balance',

@@ -5,7 +5,6 @@ export const snapshots: typeof english = {
   edit: 'Editar balance',
   saved: 'Balance guardado',
   showChange: 'Qué cambió',
-  incomplete: 'Incompleto',
   enterRate: 'Introducir tipo',
   balanceCount_one: '{{count, integer}} saldo',
   balanceCount_other: '{{count, integer}} saldos',

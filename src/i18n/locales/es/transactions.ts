@@ -3,7 +3,6 @@ import type { transactions as english } from '../en/transactions';
 export const transactions: typeof english = {
   search: 'Buscar en las notas',
   notInTotals: 'Fuera de los totales',
-  incomplete: 'Incompleto',
   totalTooLarge: 'Total demasiado grande',
   upcoming: {
     title: 'Próximos',

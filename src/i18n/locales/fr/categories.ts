@@ -7,7 +7,6 @@ export const categories: typeof english = {
   newCategory: 'Nouvelle catégorie',
   addOwn: 'Ajouter la vôtre',
   edit: 'Modifier la catégorie',
-  incomplete: 'Incomplet',
   restore: 'Restaurer',
   restoreNamed: 'Restaurer {{name}}',
   restored: 'Catégorie « {{name}} » restaurée',

@@ -27,6 +27,7 @@ export const common: typeof english = {
   note: 'Note',
   noChange: 'Inchangé',
   hiddenAmount: 'Montant masqué',
+  incomplete: 'Incomplet',
   ratePending: 'Taux en attente',
   addTransaction: 'Ajouter une opération',
   tabs: {

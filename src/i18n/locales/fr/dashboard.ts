@@ -25,7 +25,6 @@ export const dashboard: typeof english = {
     since: 'depuis le {{date}}',
     firstSnapshot: 'Votre premier bilan',
   },
-  incomplete: 'Incomplet',
   sum: {
     title: 'Le détail du calcul',
     snapshot: 'Dernier bilan',

@@ -5,7 +5,6 @@ export const snapshots: typeof english = {
   edit: 'Modifier le bilan',
   saved: 'Bilan enregistré',
   showChange: 'Évolution',
-  incomplete: 'Incomplet',
   enterRate: 'Saisir le taux',
   balanceCount_one: '{{count, integer}} solde',
   balanceCount_other: '{{count, integer}} soldes',

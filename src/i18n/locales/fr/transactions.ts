@@ -3,7 +3,6 @@ import type { transactions as english } from '../en/transactions';
 export const transactions: typeof english = {
   search: 'Rechercher dans les notes',
   notInTotals: 'Hors totaux',
-  incomplete: 'Incomplet',
   totalTooLarge: 'Total trop élevé',
   upcoming: {
     title: 'À venir',
