@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { BalanceRow } from '../../components/balances/BalanceRow';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CATEGORY_ICON_COMPONENTS } from '../../components/categoryIcons';
@@ -16,7 +17,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import type { CategoryHistory } from '../../domain/allocation';
 import type { Category } from '../../domain/category';
-import { BalanceRow } from '../snapshots/BalanceRow';
 
 export interface CategoryHistoryViewProps extends Pick<
   TrajectoryChartProps,

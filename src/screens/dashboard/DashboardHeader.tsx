@@ -9,10 +9,10 @@ import { AppText } from '../../components/AppText';
 import { GradientHeader } from '../../components/GradientHeader';
 import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
+import { useUpdateSettings } from '../../components/settings/useUpdateSettings';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
 import { spacing } from '../../styles/tokens';
-import { useUpdateSettings } from '../settings/useUpdateSettings';
 
 export function DashboardHeader({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();

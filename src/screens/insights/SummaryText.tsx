@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { useUpdateSettings } from '../../components/settings/useUpdateSettings';
 import type { Summary } from '../../domain/summary';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
-import { useUpdateSettings } from '../settings/useUpdateSettings';
 
 export interface SummaryTextProps {
   summary: Summary;

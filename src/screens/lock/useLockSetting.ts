@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUpdateSettings } from '../settings/useUpdateSettings';
+import { useUpdateSettings } from '../../components/settings/useUpdateSettings';
 import { useAuthentication } from './useAuthentication';
 
 /** Returns a function that authenticates the owner, saves `lockEnabled`, and resolves with whether it was saved. */

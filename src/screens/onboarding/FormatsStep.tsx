@@ -9,6 +9,8 @@ import { useCurrencyPicker } from '../../components/pickers/useCurrencyPicker';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { LanguageRow } from '../../components/settings/formatRows';
+import { useUpdateSettings } from '../../components/settings/useUpdateSettings';
 import { SettingsRow } from '../../components/SettingsRow';
 import { NUMBER_FORMATS } from '../../domain/numberFormat';
 import { DATE_FORMATS } from '../../domain/settings';
@@ -17,8 +19,6 @@ import { formatExampleDate } from '../../i18n/dateFormatter';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
 import { selectSettings } from '../../store/settingsSlice';
-import { LanguageRow } from '../settings/formatRows';
-import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { StepLayout, type StepProps } from './StepLayout';
 
 const EXAMPLE_AMOUNT_MINOR = 1_234_567;

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { useUpdateSettings } from '../../components/settings/useUpdateSettings';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { FormatsStep } from './FormatsStep';
 import { LockStep } from './LockStep';
 import { WelcomeStep } from './WelcomeStep';

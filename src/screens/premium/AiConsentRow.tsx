@@ -2,10 +2,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../components/overlays/SnackbarHost';
+import { useUpdateSettings } from '../../components/settings/useUpdateSettings';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
-import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { useAiGuard } from './useAiGuard';
 
 export function AiConsentRow(): ReactElement {

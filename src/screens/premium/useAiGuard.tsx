@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useShowOverlay } from '../../components/overlays/OverlayHost';
+import { useUpdateSettings } from '../../components/settings/useUpdateSettings';
 import { isAiAllowed, type PremiumStatus } from '../../domain/entitlement';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../store/hooks';
 import { selectPremium } from '../../store/premiumSlice';
 import { selectSettings } from '../../store/settingsSlice';
-import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { ConsentDialog } from './ConsentDialog';
 import { UnverifiedDialog } from './UnverifiedDialog';
 

@@ -9,13 +9,13 @@ import { IconBadge } from '../../components/IconBadge';
 import { Dialog } from '../../components/overlays/Dialog';
 import { useOverlayState } from '../../components/overlays/OverlayHost';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useUpdateSettings } from '../../components/settings/useUpdateSettings';
 import { Skeleton } from '../../components/Skeleton';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { DisplayCurrencyPreview } from '../../operations/displayCurrency';
 import { useAppSelector } from '../../store/hooks';
 import { usePreviewDisplayCurrencyMutation } from '../../store/ratesApi';
 import { selectConversionProgress } from '../../store/sessionSlice';
-import { useUpdateSettings } from './useUpdateSettings';
 
 export interface CurrencyChangeDialogProps {
   currency: string;

@@ -10,6 +10,11 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Section } from '../../components/Section';
+import {
+  DateFormatRow,
+  LanguageRow,
+  NumberFormatRow,
+} from '../../components/settings/formatRows';
 import { SettingsRow } from '../../components/SettingsRow';
 import { BackupRow } from '../backup/BackupRow';
 import { useCsvExport } from '../csvExport/useCsvExport';
@@ -17,7 +22,6 @@ import { AppLockRow } from '../lock/AppLockRow';
 import { AiConsentRow } from '../premium/AiConsentRow';
 import { SubscriptionCard } from '../premium/SubscriptionCard';
 import { CurrencyRow } from './CurrencyRow';
-import { DateFormatRow, LanguageRow, NumberFormatRow } from './formatRows';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

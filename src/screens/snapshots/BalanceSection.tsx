@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  BalanceRow,
+  RemovedBalanceRow,
+} from '../../components/balances/BalanceRow';
+import { KIND_TITLE_KEYS } from '../../components/balances/lineText';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import type { BalanceKind, SnapshotLine } from '../../domain/snapshot';
 import type { SnapshotDetail } from '../../domain/snapshotChange';
-import { BalanceRow, RemovedBalanceRow } from './BalanceRow';
-import { KIND_TITLE_KEYS } from './lineText';
 
 export interface BalanceSectionProps {
   kind: BalanceKind;

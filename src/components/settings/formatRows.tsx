@@ -4,8 +4,6 @@ import Hash from 'lucide-react-native/icons/hash';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOptionPicker } from '../../components/pickers/useOptionPicker';
-import { SettingsRow } from '../../components/SettingsRow';
 import { LANGUAGES } from '../../domain/language';
 import { NUMBER_FORMATS } from '../../domain/numberFormat';
 import { DATE_FORMATS } from '../../domain/settings';
@@ -14,6 +12,8 @@ import { LANGUAGE_NAMES } from '../../i18n/translations';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
 import { selectSettings } from '../../store/settingsSlice';
+import { useOptionPicker } from '../pickers/useOptionPicker';
+import { SettingsRow } from '../SettingsRow';
 import { useUpdateSettings } from './useUpdateSettings';
 
 interface ChoiceRowProps {

@@ -1,7 +1,7 @@
-import { useFailureSnackbar } from '../../components/overlays/useFailureSnackbar';
 import type { Settings } from '../../domain/settings';
 import { useAppDispatch } from '../../store/hooks';
 import { updateSettings } from '../../store/settingsSlice';
+import { useFailureSnackbar } from '../overlays/useFailureSnackbar';
 
 /** Returns a function that saves `changes`, shows a failure, and resolves with whether it succeeded. */
 export function useUpdateSettings(): (
