@@ -89,20 +89,45 @@ function readPastedText(
   const fraction =
     fractionDigits.slice(0, exponent) +
     fractionDigits.slice(exponent).replace(/0+$/, '');
-  return `${isNegative ? '-' : ''}${integerDigits || '0'}${fraction && `.${fraction}`}`;
+  // A final separator stays: fast keystrokes arrive like pasted text, and the decimals follow.
+  const separator = fraction || /\d[.,]$/.test(text) ? '.' : '';
+  return `${isNegative ? '-' : ''}${integerDigits || '0'}${separator}${fraction}`;
 }
 
-/** Whether a digit was appended before the field showed its regrouped text: `1,23456` after `12,345`. */
-function hasStaleGrouping(
+/** Whether `text` is `fieldText` with outdated grouping or with its separator as typed: `1,2345,6` for `12,345.6`. */
+function isStaleText(
+  text: string,
+  fieldText: string,
+  numberFormat: NumberFormat,
+): boolean {
+  const plainText = toPlainText(fieldText, numberFormat);
+  const fractionLength = plainText.replace(/^[^.]*/, '').length;
+  const integerText = text.slice(0, text.length - fractionLength);
+  const fractionText = text.slice(integerText.length).replace(',', '.');
+  return (
+    /^\d+$|\d{3}$/.test(integerText) &&
+    toPlainText(integerText, numberFormat) + fractionText === plainText
+  );
+}
+
+/**
+ * On a busy phone a key can edit the field before it shows `previousText`.
+ * Returns the text that the key would have made of `previousText`; any other `nextText` is unchanged.
+ */
+function rebaseKeystroke(
   previousText: string,
   nextText: string,
   numberFormat: NumberFormat,
-): boolean {
-  return (
-    /\d{4}$/.test(nextText) &&
-    toPlainText(nextText, numberFormat).slice(0, -1) ===
-      toPlainText(previousText, numberFormat)
-  );
+): string {
+  if (isStaleText(nextText.slice(0, -1), previousText, numberFormat)) {
+    return previousText + nextText.slice(-1);
+  }
+  const shortenedText = previousText.slice(0, -1);
+  const isBackspace =
+    /\d$/.test(nextText) &&
+    toPlainText(nextText, numberFormat) ===
+      toPlainText(shortenedText, numberFormat);
+  return isBackspace ? shortenedText : nextText;
 }
 
 /**
@@ -118,7 +143,7 @@ export function applyAmountEdit(
 ): string {
   const { prefix, removedText, insertedText, suffix } = findTextEdit(
     previousText,
-    nextText,
+    rebaseKeystroke(previousText, nextText, numberFormat),
   );
 
   function insertPlainText(plainText: string): string | null {
@@ -147,14 +172,11 @@ export function applyAmountEdit(
   }
   // Fast keystrokes can arrive as one edit.
   const isTypedFraction =
-    prefix !== '' && removedText === '' && /^[.,]\d+$/.test(insertedText);
+    prefix !== '' &&
+    removedText + suffix === '' &&
+    /^\d*[.,]\d*$/.test(insertedText);
   if (insertedText === ',' || insertedText === '.' || isTypedFraction) {
-    return insertPlainText(`.${insertedText.slice(1)}`) ?? previousText;
-  }
-  if (hasStaleGrouping(previousText, nextText, numberFormat)) {
-    return (
-      toFieldText(toPlainText(nextText, numberFormat), numberFormat) ?? nextText
-    );
+    return insertPlainText(insertedText.replace(',', '.')) ?? previousText;
   }
   if (removedText.length + insertedText.length <= 1) {
     const isDigitAfterZero =
@@ -166,7 +188,8 @@ export function applyAmountEdit(
   const digitInsertion = /^-?\d*$/.test(insertedText)
     ? insertPlainText(insertedText)
     : null;
-  if (removedText === '' && digitInsertion !== null) {
+  const isTyped = removedText === '' || insertedText.length <= 1;
+  if (isTyped && digitInsertion !== null) {
     return digitInsertion;
   }
   // Text pasted over a selection can start or end as the selection did, so it is first read as a whole.
