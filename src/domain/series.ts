@@ -110,6 +110,26 @@ function applyEndDate(
   };
 }
 
+/** The end date that leaves a schedule from `anchorDate` as many occurrences as `series` has from `startDate` on. */
+function shiftEndDate(
+  series: Series,
+  startDate: CalendarDate,
+  anchorDate: CalendarDate,
+): CalendarDate | null {
+  const { recurrence, endDate } = series;
+  if (endDate === null) {
+    return null;
+  }
+  const laterCount = listOccurrenceDates(
+    series.anchorDate,
+    recurrence,
+    endDate,
+  ).filter(date => date > startDate).length;
+  const lastDate = getOccurrenceDate(anchorDate, recurrence, laterCount);
+  const nextDate = getOccurrenceDate(anchorDate, recurrence, laterCount + 1);
+  return lastDate <= endDate && endDate < nextDate ? endDate : lastDate;
+}
+
 /**
  * Moves `occurrences` to a new series anchored on `anchorDate`. Each keeps its index in the schedule,
  * so a deleted one stays deleted, and one that the user moved keeps its date.
@@ -152,9 +172,24 @@ function shiftSchedule(
   );
 }
 
+/** The fields that differ from `saved`. An amount goes with its currency, and a category with its type. */
+function getTemplateChanges(
+  saved: TransactionTemplate,
+  { amountMinor, currency, categoryId, type, note }: TransactionTemplate,
+): Partial<TransactionTemplate> {
+  const isAmountChanged =
+    amountMinor !== saved.amountMinor || currency !== saved.currency;
+  return {
+    ...(isAmountChanged && { amountMinor, currency }),
+    ...(categoryId !== saved.categoryId && { categoryId, type }),
+    ...(note !== saved.note && { note }),
+  };
+}
+
 /**
  * The records that replace `series` and `occurrences` (the edited one, then the later ones) after an edit of
- * "this and future". A new date or recurrence ends the series before the edited occurrence and starts another.
+ * "this and future". Only the changed fields are applied, so a new note keeps a later price rise.
+ * A new date or recurrence ends the series before the edited occurrence and starts another.
  */
 export function editFutureOccurrences(
   series: Series,
@@ -162,23 +197,31 @@ export function editFutureOccurrences(
   fields: TransactionFields,
 ): TransactionRecords {
   const [edited] = occurrences;
-  const template = getTemplate(fields);
+  const changes = getTemplateChanges(edited, fields);
   const updatedSeries = {
     ...series,
-    ...template,
+    ...changes,
     endDate: fields.recurrenceEnd,
   };
   const updatedOccurrences = occurrences.map(occurrence => ({
     ...occurrence,
-    ...template,
+    ...changes,
   }));
   const hasSameRecurrence = fields.recurrence === series.recurrence;
   if (hasSameRecurrence && fields.date === edited.date) {
     return applyEndDate(updatedSeries, updatedOccurrences);
   }
 
+  const endDate =
+    fields.recurrenceEnd === series.endDate
+      ? shiftEndDate(series, getScheduledDate(edited), fields.date)
+      : fields.recurrenceEnd;
   const records = hasSameRecurrence
-    ? shiftSchedule(updatedSeries, updatedOccurrences, fields.date)
+    ? shiftSchedule(
+        { ...updatedSeries, endDate },
+        updatedOccurrences,
+        fields.date,
+      )
     : buildTransactionRecords(edited.id, edited.createdAt, fields);
   const isSeriesReplaced = records.series.some(({ id }) => id === series.id);
   const endedSeries = {

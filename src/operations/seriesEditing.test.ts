@@ -63,6 +63,62 @@ describe('editing this and future occurrences', () => {
     ]);
   });
 
+  test.each([
+    ['note', { note: 'Gym' }],
+    ['end date', { recurrenceEnd: '2027-12-31' }],
+  ])(
+    'keeps a later price rise when only the %s changes',
+    async (_name, changes) => {
+      await editFuture(march, { amountMinor: 55 });
+      await editFuture(january, changes);
+      expect(await listThroughApril()).toEqual([
+        '01-10 49',
+        '02-10 49',
+        '03-10 55',
+        '04-10 55',
+      ]);
+    },
+  );
+
+  test('does not repeat a one-time amount when only the end date changes', async () => {
+    const discounted = await updateTransaction(context, {
+      ...february,
+      amountMinor: 20,
+    });
+    await editFuture(discounted, { recurrenceEnd: '2027-12-31' });
+    expect(await listThroughApril()).toEqual([
+      '01-10 49',
+      '02-10 20',
+      '03-10 49',
+      '04-10 49',
+    ]);
+  });
+
+  test('applies a new amount together with its currency', async () => {
+    await updateTransaction(context, { ...march, currency: 'JPY' });
+    await editFuture(february, { amountMinor: 55 });
+    expect((await listAllTransactions(context))[2]).toMatchObject({
+      amountMinor: 55,
+      currency: 'EUR',
+    });
+  });
+
+  test('keeps the last occurrence when a new day would put it after the end date', async () => {
+    const first = await editFuture(january, { recurrenceEnd: '2027-03-10' });
+    await editFuture(first, { date: '2027-01-12' });
+    expect(await listThroughApril()).toEqual([
+      '01-12 49',
+      '02-12 49',
+      '03-12 49',
+    ]);
+  });
+
+  test('adds no occurrence when a new day would fit one more before the end date', async () => {
+    const first = await editFuture(january, { recurrenceEnd: '2027-03-09' });
+    await editFuture(first, { date: '2027-01-05' });
+    expect(await listThroughApril()).toEqual(['01-05 49', '02-05 49']);
+  });
+
   test('moves the schedule to a new day', async () => {
     await editFuture(february, { date: '2027-02-05' });
 
