@@ -177,6 +177,7 @@ describe('a stored summary', () => {
   let summary;
 
   beforeEach(async () => {
+    await addExpense(context, { date: '2026-11-10' });
     await addExpense(context, { date: '2026-12-10' });
     summary = await generateSummary(context, DECEMBER);
   });
@@ -197,6 +198,23 @@ describe('a stored summary', () => {
       });
     },
   );
+
+  test('stays current in another number format', async () => {
+    expect(
+      await getPeriodInsights(context, {
+        ...DECEMBER,
+        numberFormat: '1.234,56',
+      }),
+    ).toMatchObject({ summary, isOutdated: false });
+  });
+
+  test('stays current on the next day when no figure has changed', async () => {
+    context.services.clock.setNow('2026-12-26T12:00:00Z');
+    expect(await getPeriodInsights(context, DECEMBER)).toMatchObject({
+      summary,
+      isOutdated: false,
+    });
+  });
 
   test('is outdated once its period changes', async () => {
     await addExpense(context, { date: '2026-12-11' });

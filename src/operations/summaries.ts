@@ -72,9 +72,12 @@ export async function getPeriodInsights(
   query: SummaryQuery,
 ): Promise<PeriodInsights> {
   const { period } = query;
-  const input = await loadSummaryInput(context, query);
+  // Both reads are queued at once, so no write can commit between them.
+  const [input, summaries] = await Promise.all([
+    loadSummaryInput(context, query),
+    context.database.read(selectSummaries),
+  ]);
   const inputHash = hashSummaryInput(input);
-  const summaries = await context.database.read(selectSummaries);
   const summary =
     summaries.find(stored => stored.inputHash === inputHash) ??
     summaries.find(stored => isSummaryOfPeriod(stored, period)) ??

@@ -139,11 +139,16 @@ export function buildSummaryRequest(
   };
 }
 
-/** Covers the period, the language, the display currency and the aggregates. */
+/**
+ * Covers the period, the language, the display currency and the figures.
+ * It ignores the number format, and the comparison's dates, which advance daily in a period in progress.
+ */
 export function hashSummaryInput(input: SummaryInput): string {
+  const request = buildSummaryRequest({ ...input, numberFormat: '1,234.56' });
+  const aggregates = { ...request.aggregates, previousPeriod: undefined };
   const text = JSON.stringify([
     input.displayCurrency,
-    buildSummaryRequest(input),
+    { ...request, aggregates },
   ]);
   return bytesToHex(sha256(utf8ToBytes(text)));
 }
