@@ -28,15 +28,16 @@ export const ratesApi = baseApi.injectEndpoints({
       providesTags: ['Rate'],
     }),
     refreshRates: build.query<RateUpdate, RatesQuery>({
-      queryFn: createQueryFn(refreshRates),
+      // Not in `onQueryStarted`: closing the form aborts the query, but its rates still arrive and reconvert entries.
+      async queryFn(query, api) {
+        const result = await createQueryFn(refreshRates)(query, api);
+        if ('data' in result && result.data.hasChanges) {
+          api.dispatch(baseApi.util.invalidateTags([...CONVERSION_TAGS]));
+        }
+        return result;
+      },
       providesTags: ['RateRequest'],
       keepUnusedDataFor: 0,
-      async onQueryStarted(_query, { dispatch, queryFulfilled }) {
-        const result = await queryFulfilled.catch(() => null);
-        if (result?.data.hasChanges) {
-          dispatch(baseApi.util.invalidateTags([...CONVERSION_TAGS]));
-        }
-      },
     }),
     getExclusions: build.query<Exclusions, ExclusionScope>({
       queryFn: createQueryFn(getExclusions),

@@ -90,6 +90,28 @@ test('a saved entry shows while rate requests are in flight', async () => {
   });
 });
 
+test('a rate that arrives after its form has closed updates the totals', async () => {
+  await launchApp();
+  services.api.setFailure('network');
+  await saveDollarExpense();
+  services.api.setFailure(null);
+  const resumeResponses = services.api.pauseResponses();
+  const request = store.dispatch(
+    ratesApi.endpoints.refreshRates.initiate({
+      currencies: ['USD'],
+      date: '2026-12-25',
+    }),
+  );
+  await waitUntilIdle();
+  request.unsubscribe();
+  await waitUntilIdle();
+
+  resumeResponses();
+  await waitUntilIdle();
+
+  expect(selectTotals().data.expenseMinor).toBe(900);
+});
+
 test.each([
   ['reconnect', () => services.networkStatus.emit(true)],
   ['resume', () => services.appState.emit('active')],
