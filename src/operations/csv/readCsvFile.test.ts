@@ -39,10 +39,14 @@ describe('a refused file', () => {
     ).toEqual({ cause: 'workbook' });
   });
 
-  test('in Windows-1252 is named as not UTF-8', async () => {
-    const file = new File([Buffer.from('Datum;Möbel', 'latin1')], 'a.csv');
-
-    expect(await readFile(toPickedFile(file))).toEqual({ cause: 'notUtf8' });
+  test.each([
+    ['Windows-1252', Buffer.from('Datum;Möbel', 'latin1')],
+    ['UTF-16', Buffer.from('\ufeffDate\tCash', 'utf16le')],
+    ['UTF-16 without a byte-order mark', Buffer.from('Date\tCash', 'utf16le')],
+  ])('in %s is named as not UTF-8', async (_, bytes) => {
+    expect(await readFile(toPickedFile(new File([bytes], 'a.csv')))).toEqual({
+      cause: 'notUtf8',
+    });
   });
 
   test.each([

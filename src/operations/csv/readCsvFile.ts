@@ -43,6 +43,10 @@ async function readText(file: PickedFile): Promise<string | FileProblem> {
   }
   try {
     const text = await file.readText();
+    // Latin text in UTF-16 without a byte-order mark is valid UTF-8, with a NUL in each character.
+    if (text.includes('\0')) {
+      return { cause: 'notUtf8' };
+    }
     return /\S/.test(text) ? text : { cause: 'empty' };
   } catch (error) {
     if (isEncodingError(error)) {
