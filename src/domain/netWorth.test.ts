@@ -17,6 +17,27 @@ function createRowsArbitrary(amountField) {
     );
 }
 
+test('a snapshot overrides the estimate and the cash flow of its own day', () => {
+  expect(
+    buildTrajectory(
+      [
+        { date: '2027-03-01', netWorthMinor: 800_000 },
+        { date: '2027-03-03', netWorthMinor: 900_000 },
+      ],
+      [
+        { date: '2027-03-02', cashFlowMinor: 300_000 },
+        { date: '2027-03-03', cashFlowMinor: -50_000 },
+      ],
+      '2027-03-04',
+    ),
+  ).toEqual([
+    { date: '2027-03-01', netWorthMinor: 800_000, pointType: 'snapshot' },
+    { date: '2027-03-02', netWorthMinor: 1_100_000, pointType: 'estimate' },
+    { date: '2027-03-03', netWorthMinor: 900_000, pointType: 'snapshot' },
+    { date: '2027-03-04', netWorthMinor: 900_000, pointType: 'estimate' },
+  ]);
+});
+
 test('each point is the latest snapshot plus the cash flow since', () => {
   fc.assert(
     fc.property(
