@@ -203,6 +203,20 @@ export function validateCategoryName(
     : null;
 }
 
+/** Whether a custom or renamed category of `kind` is called `name`, ignoring case. */
+export function hasStoredName(
+  categories: Category[],
+  kind: CategoryKind,
+  name: string,
+): boolean {
+  return categories.some(
+    category =>
+      category.kind === kind &&
+      category.name !== null &&
+      foldCase(category.name) === foldCase(name),
+  );
+}
+
 export const categoryInputSchema = z
   .object({
     /** Absent for a new category. */

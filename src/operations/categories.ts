@@ -13,7 +13,7 @@ import { sumBalance, type CategoryHistory } from '../domain/allocation';
 import type { CalendarDate } from '../domain/calendarDate';
 import {
   categoryInputSchema,
-  validateCategoryName,
+  hasStoredName,
   type Category,
   type CategoryInput,
   type CategoryKind,
@@ -114,12 +114,12 @@ export async function saveCategory(
           archived: false,
           createdAt: getCurrentTimestamp(context),
         };
-    const otherNames = categories
-      .filter(other => other.kind === category.kind && other.id !== category.id)
-      .flatMap(other => other.name ?? []);
+    const otherCategories = categories.filter(
+      other => other.id !== category.id,
+    );
     if (
       category.name !== null &&
-      validateCategoryName(category.name, otherNames) === 'duplicate'
+      hasStoredName(otherCategories, category.kind, category.name)
     ) {
       throw new LedgerError(
         'duplicateCategoryName',

@@ -2,7 +2,9 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { createTestContext } from '../../dev/testing/createTestContext';
 import { addExpense } from '../../dev/testing/ledgerBuilders';
+import { saveCategory } from '../operations/categories';
 import { previewDisplayCurrency } from '../operations/displayCurrency';
+import { useListCategoriesQuery } from './categoriesApi';
 import { createStore } from './createStore';
 import { useAppSelector } from './hooks';
 import { selectSettings, updateSettings } from './settingsSlice';
@@ -35,6 +37,27 @@ test('a setting that cannot be stored is reported and not applied', async () => 
   ).rejects.toMatchObject({ code: 'unexpected' });
 
   expect(selectSettings(store.getState()).language).toBe('en');
+});
+
+test('a preset keeps its name when a custom category has its name in the new language', async () => {
+  await saveCategory(context, {
+    kind: 'expense',
+    name: 'courses',
+    icon: 'laptop',
+    color: 'blue',
+  });
+  const { result } = await renderHook(() => useListCategoriesQuery().data, {
+    wrapper: Wrapper,
+  });
+
+  await act(() => store.dispatch(updateSettings({ language: 'fr' })));
+
+  await waitFor(() =>
+    expect(result.current.filter(({ name }) => name !== null)).toMatchObject([
+      { id: 'expense-groceries', name: 'Groceries' },
+      { name: 'courses' },
+    ]),
+  );
 });
 
 function useTotal() {

@@ -8,6 +8,7 @@ import {
   changeDisplayCurrency,
   getDisplayCurrency,
 } from '../operations/displayCurrency';
+import { pinConflictingPresetNames } from '../operations/presetNames';
 import { loadSettings, saveSettings } from '../operations/settings';
 import { baseApi } from './baseApi';
 import { createAppThunk } from './createAppThunk';
@@ -68,6 +69,12 @@ export const updateSettings = createAppThunk<void, Partial<Settings>>(
       } finally {
         dispatch(setConversionProgress(null));
       }
+    }
+    if (
+      changes.language &&
+      (await pinConflictingPresetNames(context, changes.language)).hasChanges
+    ) {
+      dispatch(baseApi.util.invalidateTags(['Category']));
     }
     if (Object.keys(changes).length > 0) {
       await saveSettings(context, changes);
