@@ -6,12 +6,11 @@ const FONT_URLS = import.meta.glob<string>('../../assets/fonts/*.ttf', {
   import: 'default',
 });
 
-/** `fontScale` enlarges the glyphs, as the phone's text size setting does. */
-export async function loadFonts(fontScale: number): Promise<void> {
+export async function loadFonts(glyphScale: number): Promise<void> {
   const fontFaces = Object.values(fontFamilies).map(family => {
     const descriptors = {
       display: 'block' as const,
-      sizeAdjust: `${fontScale * 100}%`,
+      sizeAdjust: `${glyphScale * 100}%`,
     };
     return new FontFace(
       family,

@@ -14,7 +14,7 @@ import { createBrowserDevice } from './browserDevice';
 import { createBrowserFileSystem } from './browserFileSystem';
 import { createBrowserStorage } from './browserStorage';
 import { createPreviewControls } from './controls';
-import { loadFonts } from './fonts';
+import { loadScaledFonts } from './fontScale';
 import { Panel } from './Panel';
 import { Phone } from './Phone';
 import { FRESH_INSTALL, installScenario } from './scenario';
@@ -33,7 +33,7 @@ const device = createBrowserDevice(
 const databaseFile = await storage.readDatabaseFile();
 const [database] = await Promise.all([
   loadSqlJsDatabase(databaseFile),
-  loadFonts(Number(parameters.get('fontScale') ?? 1)),
+  loadScaledFonts(Number(parameters.get('fontScale') ?? 1)),
 ]);
 
 const services: Services = {
