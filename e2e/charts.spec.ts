@@ -22,7 +22,7 @@ test('a month in progress names the days that it is compared with', async ({
 }) => {
   await openCharts(app);
 
-  await expect(app.getText('20% less than 1 Nov – 25 Nov')).toBeVisible();
+  await expect(app.getText('20% less than 1 – 25 Nov')).toBeVisible();
 });
 
 test('a category opens its transactions for the period', async ({ app }) => {
@@ -54,7 +54,7 @@ test('each period type totals its own days', async ({ app, page }) => {
 
   for (const [periodType, expected] of [
     ['Day', 'Fri 25 Dec: income €0.00, expenses €0.00'],
-    ['Week', '21 Dec – 27 Dec: income €0.00, expenses €100.00'],
+    ['Week', '21 – 27 Dec: income €0.00, expenses €100.00'],
     ['Month', 'December 2026: income €3,000.00, expenses €1,000.00'],
     ['Quarter', 'Q4 2026: income €3,000.00, expenses €2,650.00'],
     ['Half-year', 'H2 2026: income €3,000.00, expenses €2,650.00'],

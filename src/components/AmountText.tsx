@@ -14,7 +14,6 @@ export function AmountText({
   currency,
   precision,
   sign,
-  significantDigits,
   isAlwaysVisible,
   ...textProps
 }: AmountTextProps): ReactElement {
@@ -23,7 +22,6 @@ export function AmountText({
     currency,
     precision,
     sign,
-    significantDigits,
     isAlwaysVisible,
   });
   return (

@@ -1,8 +1,9 @@
-import { getLaterDate, type CalendarDate } from './calendarDate';
+import type { CalendarDate } from './calendarDate';
 import { rankByTotal } from './cashFlow';
+import { selectSpanningPoints, type ChartRange } from './chartRange';
+import type { ChartPoint } from './chartSampling';
 import { groupBy } from './collections';
 import { sumAmounts } from './money';
-import { buildTrajectory, type TrajectoryPoint } from './netWorth';
 import type { BalanceKind, Snapshot, SnapshotLine } from './snapshot';
 import type { ComparedLine } from './snapshotChange';
 
@@ -92,18 +93,18 @@ export function buildAllocation(
   };
 }
 
-/** One point a day through `today`. Cash flow belongs to no category, so a balance holds until the next snapshot. */
-export function buildBalanceTrajectory(
-  points: BalancePoint[],
-  today: CalendarDate,
-): TrajectoryPoint[] {
-  const snapshots = points.map(({ date, totalMinor }) => ({
-    date,
-    netWorthMinor: totalMinor,
+/** The `balances` that span `range`, counted back from the latest. Cash flow belongs to no category, so nothing is estimated. */
+export function selectBalancePoints(
+  balances: BalancePoint[],
+  range: ChartRange,
+): ChartPoint[] {
+  if (balances.length === 0) {
+    return [];
+  }
+  return selectSpanningPoints(balances, range).map(balance => ({
+    date: balance.date,
+    netWorthMinor: balance.totalMinor,
+    pointType: 'snapshot',
+    isIncomplete: balance.excludedCount > 0,
   }));
-  return buildTrajectory(
-    snapshots,
-    [],
-    getLaterDate(today, points.at(-1)?.date ?? today),
-  );
 }

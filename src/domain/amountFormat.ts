@@ -9,7 +9,7 @@ import {
   type NumberFormat,
 } from './numberFormat';
 
-export type AmountPrecision = 'exact' | 'whole' | 'compact';
+export type AmountPrecision = 'exact' | 'whole';
 
 /** `always` also marks a positive value. Zero never has a sign. */
 export type SignDisplay = 'negative' | 'always';
@@ -17,8 +17,6 @@ export type SignDisplay = 'negative' | 'always';
 export interface AmountFormatOptions {
   precision?: AmountPrecision;
   sign?: SignDisplay;
-  /** For `compact`; 3 by default. More digits keep close values, such as axis labels, distinct. */
-  significantDigits?: number;
 }
 
 /** The parts concatenate to the formatted amount: `€184,269`, `.50` and an empty suffix. */
@@ -34,12 +32,23 @@ export interface PercentFormatOptions {
   sign?: SignDisplay;
 }
 
-const COMPACT_UNITS = [
-  { unit: 'T', size: 1e12 },
-  { unit: 'B', size: 1e9 },
-  { unit: 'M', size: 1e6 },
-  { unit: 'k', size: 1e3 },
-];
+/** What follows an abbreviated number in one language, including any space. */
+export interface CompactUnits {
+  thousand: string;
+  million: string;
+  billion: string;
+  trillion: string;
+}
+
+const COMPACT_SCALES = [
+  { name: 'trillion', divisor: 1e12 },
+  { name: 'billion', divisor: 1e9 },
+  { name: 'million', divisor: 1e6 },
+  { name: 'thousand', divisor: 1e3 },
+] as const;
+
+const MIN_SHARE = 0.001;
+const MIN_WHOLE_PERCENT_SHARE = 0.01;
 
 const RATE_SIGNIFICANT_DIGITS = 6;
 
@@ -57,33 +66,16 @@ function formatSign(
   return sign === 'always' ? '+' : '';
 }
 
-function roundMagnitude(
-  amountMinor: number,
-  currency: string,
-  { precision = 'exact', significantDigits = 3 }: AmountFormatOptions,
-): { decimalText: string; unit: string } {
-  const magnitude = toMajorUnits(amountMinor, currency).abs();
-  if (precision !== 'compact') {
-    const decimalCount =
-      precision === 'exact' ? getCurrencyExponent(currency) : 0;
-    return { decimalText: magnitude.toFixed(decimalCount), unit: '' };
-  }
-  const rounded = magnitude.prec(significantDigits);
-  const { unit, size } = COMPACT_UNITS.find(compactUnit =>
-    rounded.gte(compactUnit.size),
-  ) ?? { unit: '', size: 1 };
-  return { decimalText: rounded.div(size).toFixed(), unit };
-}
-
-export function formatAmountParts(
-  amountMinor: number,
+function buildAmountParts(
+  {
+    sign,
+    decimalText,
+    unit,
+  }: { sign: string; decimalText: string; unit: string },
   currency: string,
   numberFormat: NumberFormat,
-  options: AmountFormatOptions = {},
 ): AmountParts {
-  const { decimalText, unit } = roundMagnitude(amountMinor, currency, options);
   const [integerDigits, fractionDigits] = decimalText.split('.');
-  const sign = formatSign(amountMinor, decimalText, options.sign ?? 'negative');
   const integer = formatDecimal(integerDigits, numberFormat);
   const fraction = fractionDigits
     ? SEPARATORS[numberFormat].decimal + fractionDigits
@@ -100,19 +92,56 @@ export function formatAmountParts(
   return { major: sign + prefix + integer, fraction, suffix: unit };
 }
 
+export function joinAmountParts({
+  major,
+  fraction,
+  suffix,
+}: AmountParts): string {
+  return major + fraction + suffix;
+}
+
+export function formatAmountParts(
+  amountMinor: number,
+  currency: string,
+  numberFormat: NumberFormat,
+  { precision = 'exact', sign = 'negative' }: AmountFormatOptions = {},
+): AmountParts {
+  const decimalText = toMajorUnits(amountMinor, currency)
+    .abs()
+    .toFixed(precision === 'exact' ? getCurrencyExponent(currency) : 0);
+  return buildAmountParts(
+    { sign: formatSign(amountMinor, decimalText, sign), decimalText, unit: '' },
+    currency,
+    numberFormat,
+  );
+}
+
 export function formatAmount(
   amountMinor: number,
   currency: string,
   numberFormat: NumberFormat,
   options?: AmountFormatOptions,
 ): string {
-  const { major, fraction, suffix } = formatAmountParts(
-    amountMinor,
-    currency,
-    numberFormat,
-    options,
+  return joinAmountParts(
+    formatAmountParts(amountMinor, currency, numberFormat, options),
   );
-  return major + fraction + suffix;
+}
+
+/** Abbreviates without rounding, so it is short only for a round amount such as an axis tick: `€182.5k`. */
+export function formatCompactAmount(
+  amountMinor: number,
+  currency: string,
+  numberFormat: NumberFormat,
+  units: CompactUnits,
+): string {
+  const magnitude = toMajorUnits(amountMinor, currency).abs();
+  const scale = COMPACT_SCALES.find(({ divisor }) => magnitude.gte(divisor));
+  const decimalText = magnitude.div(scale?.divisor ?? 1).toFixed();
+  const sign = formatSign(amountMinor, decimalText, 'negative');
+  const unit = scale ? units[scale.name] : '';
+  return joinAmountParts(
+    buildAmountParts({ sign, decimalText, unit }, currency, numberFormat),
+  );
 }
 
 /** `ratio` is a fraction: 0.086 gives `8.6%`, and 0.25 gives `25%`. */
@@ -132,6 +161,19 @@ export function formatPercent(
     formatDecimal(decimalText, numberFormat) +
     suffix
   );
+}
+
+/** A part of a total, from 0 to 1. It reads as `0%` or `100%` only when it is exactly that. */
+export function formatShare(share: number, numberFormat: NumberFormat): string {
+  const margin = Math.min(share, 1 - share);
+  if (margin > 0 && margin < MIN_SHARE) {
+    return share < MIN_SHARE
+      ? `<${formatPercent(MIN_SHARE, numberFormat)}`
+      : `>${formatPercent(1 - MIN_SHARE, numberFormat)}`;
+  }
+  return formatPercent(share, numberFormat, {
+    fractionDigits: margin < MIN_WHOLE_PERCENT_SHARE ? 1 : 0,
+  });
 }
 
 export function formatRate(rate: string, numberFormat: NumberFormat): string {

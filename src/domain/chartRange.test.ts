@@ -1,5 +1,9 @@
 import { listDates } from './calendarDate';
-import { extendRange, selectRangePoints } from './chartRange';
+import {
+  extendRange,
+  selectRangePoints,
+  selectSpanningPoints,
+} from './chartRange';
 
 const points = listDates('2024-05-10', '2027-03-31').map(date => ({ date }));
 
@@ -22,4 +26,21 @@ test.each([
   ['2026-03-30', 'all'],
 ])('the month range extends for %s to %s', (date, expected) => {
   expect(extendRange('month', date, '2027-03-31')).toBe(expected);
+});
+
+describe('selectSpanningPoints', () => {
+  const sparsePoints = [
+    '2025-01-10',
+    '2026-03-15',
+    '2026-11-01',
+    '2026-12-01',
+  ].map(date => ({ date }));
+
+  test.each([
+    ['on the first day of the range', 'month', '2026-11-01'],
+    ['before the first day of the range', 'half', '2026-03-15'],
+    ['that begins the history', 'all', '2025-01-10'],
+  ])('starts at the point %s', (_, range, expected) => {
+    expect(selectSpanningPoints(sparsePoints, range)[0].date).toBe(expected);
+  });
 });

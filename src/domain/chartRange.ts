@@ -19,6 +19,16 @@ export function selectRangePoints<Point extends { date: CalendarDate }>(
   return points.filter(point => point.date >= startDate);
 }
 
+/** Like `selectRangePoints` for `points` with gaps: it starts at the last point on or before the first day of `range`. */
+export function selectSpanningPoints<Point extends { date: CalendarDate }>(
+  points: Point[],
+  range: ChartRange,
+): Point[] {
+  const startDate = getRangeStart(range, points[points.length - 1].date);
+  const firstLaterIndex = points.findIndex(point => point.date > startDate);
+  return points.slice(Math.max(firstLaterIndex - 1, 0));
+}
+
 /** `range` if it includes `date`, or else the shortest range that does. */
 export function extendRange(
   range: ChartRange,

@@ -1,15 +1,12 @@
 import fc from 'fast-check';
-import { formatAmount } from './amountFormat';
-import {
-  buildBarAxis,
-  buildLineAxis,
-  getValueOffset,
-  TICK_FORMAT,
-} from './valueAxis';
+import { formatCompactAmount } from './amountFormat';
+import { buildBarAxis, buildLineAxis, getValueOffset } from './valueAxis';
+
+const UNITS = { thousand: 'k', million: 'M', billion: 'B', trillion: 'T' };
 
 function formatTicks({ ticksMinor }) {
   return ticksMinor.map(tick =>
-    formatAmount(tick, 'EUR', '1,234.56', TICK_FORMAT),
+    formatCompactAmount(tick, 'EUR', '1,234.56', UNITS),
   );
 }
 

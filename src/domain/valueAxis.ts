@@ -5,12 +5,6 @@ export interface ValueAxis {
   ticksMinor: number[];
 }
 
-/** No tick has more digits than this, so each label is exact and differs from its neighbours. */
-export const TICK_FORMAT = {
-  precision: 'compact',
-  significantDigits: 6,
-} as const;
-
 const STEP_FACTORS = [1, 2, 2.5, 5];
 const MAX_LINE_STEP_COUNT = 6;
 const MAX_BAR_STEP_COUNT = 4;

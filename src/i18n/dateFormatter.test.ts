@@ -56,3 +56,19 @@ test.each([
     ),
   ).toBe(expected);
 });
+
+test.each([
+  ['DMY', 'en', '2 – 25 Dec'],
+  ['DMY', 'de', '2. – 25. Dez.'],
+  ['MDY', 'en', 'Dec 2 – Dec 25'],
+])(
+  'a range within one month in format %s and language %s is %s',
+  (dateFormat, language, expected) => {
+    expect(
+      createFormatter(dateFormat, language).formatDateRange({
+        startDate: '2026-12-02',
+        endDate: '2026-12-25',
+      }),
+    ).toBe(expected);
+  },
+);

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
@@ -133,6 +134,13 @@ export function createDateFormatter(
   function formatDateRange({ startDate, endDate }: DateRange): string {
     if (startDate === endDate) {
       return formatDate(startDate);
+    }
+    if (
+      dateFormat === 'DMY' &&
+      isSameMonth(toLocalDate(startDate), toLocalDate(endDate))
+    ) {
+      const daySuffix = language === 'de' ? '.' : '';
+      return `${formatDate(startDate, 'day')}${daySuffix} – ${formatDate(endDate)}`;
     }
     return getYear(startDate) === getYear(endDate)
       ? `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate)}`

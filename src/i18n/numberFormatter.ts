@@ -1,9 +1,12 @@
 import type { TFunction } from 'i18next';
 import {
   formatAmountParts,
+  formatCompactAmount,
   formatCount,
   formatPercent,
   formatRate,
+  formatShare,
+  joinAmountParts,
   type AmountFormatOptions,
   type AmountParts,
   type PercentFormatOptions,
@@ -24,9 +27,11 @@ export interface NumberFormatter {
   formatAmount(amountMinor: number, options?: AmountOptions): string;
   formatAmountParts(amountMinor: number, options?: AmountOptions): AmountParts;
   formatAmountError(error: AmountError, currency: string): string;
+  formatCompactAmount(amountMinor: number): string;
   formatCount(count: number): string;
   formatPercent(ratio: number, options?: PercentFormatOptions): string;
   formatRate(rate: string): string;
+  formatShare(share: number): string;
 }
 
 export const HIDDEN_AMOUNT = '••••';
@@ -53,10 +58,8 @@ export function createNumberFormatter(
 
   return {
     formatAmountParts: getAmountParts,
-    formatAmount(amountMinor, options) {
-      const { major, fraction, suffix } = getAmountParts(amountMinor, options);
-      return major + fraction + suffix;
-    },
+    formatAmount: (amountMinor, options) =>
+      joinAmountParts(getAmountParts(amountMinor, options)),
     formatAmountError(error, currency) {
       const decimalCount = getCurrencyExponent(currency);
       const key =
@@ -74,9 +77,19 @@ export function createNumberFormatter(
         ),
       });
     },
+    formatCompactAmount: amountMinor =>
+      areAmountsHidden
+        ? HIDDEN_AMOUNT
+        : formatCompactAmount(
+            amountMinor,
+            displayCurrency,
+            numberFormat,
+            t('common.compactUnits', { returnObjects: true }),
+          ),
     formatCount: count => formatCount(count, numberFormat),
     formatPercent: (ratio, options) =>
       formatPercent(ratio, numberFormat, options),
     formatRate: rate => formatRate(rate, numberFormat),
+    formatShare: share => formatShare(share, numberFormat),
   };
 }

@@ -21,12 +21,14 @@ import { useRateText } from '../rates/useRateText';
 import { Tag } from '../Tag';
 import { getLineName } from './lineText';
 
-export interface LineRowProps {
+export interface LineProps {
   line: SnapshotLine;
+  /** For a list in which every line has the same category. */
+  hidesCategory?: boolean;
   onPress(): void;
 }
 
-interface HoldingRowProps extends LineRowProps {
+interface HoldingRowProps extends LineProps {
   /** Shown after the category. */
   details?: ReactNode;
   children: ReactNode;
@@ -34,6 +36,7 @@ interface HoldingRowProps extends LineRowProps {
 
 function HoldingRow({
   line,
+  hidesCategory,
   onPress,
   details,
   children,
@@ -45,7 +48,7 @@ function HoldingRow({
     <ListRow
       leading={!isNarrow && <CategoryBadge category={category} />}
       title={getLineName(line, category)}
-      subtitle={label && category.displayName}
+      subtitle={label && !hidesCategory ? category.displayName : undefined}
       tags={details}
       trailing={children}
       onPress={onPress}
@@ -53,7 +56,7 @@ function HoldingRow({
   );
 }
 
-export interface BalanceRowProps extends LineRowProps {
+export interface BalanceRowProps extends LineProps {
   line: ComparedLine;
   date: CalendarDate;
   isNew?: boolean;
@@ -63,7 +66,7 @@ export function BalanceRow({
   line,
   date,
   isNew,
-  onPress,
+  ...rowProps
 }: BalanceRowProps): ReactElement {
   const { t } = useTranslation();
   const { isNarrow } = useCompactDisplay();
@@ -74,8 +77,8 @@ export function BalanceRow({
   return (
     <>
       <HoldingRow
+        {...rowProps}
         line={line}
-        onPress={onPress}
         details={
           isForeign && (
             <AmountText
@@ -122,10 +125,7 @@ export function BalanceRow({
   );
 }
 
-export function RemovedBalanceRow({
-  line,
-  onPress,
-}: LineRowProps): ReactElement {
+export function RemovedBalanceRow({ line, onPress }: LineProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
   const { amountMinor, currency } = line;

@@ -1,10 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import {
-  getValueOffset,
-  TICK_FORMAT,
-  type ValueAxis,
-} from '../../domain/valueAxis';
+import { getValueOffset, type ValueAxis } from '../../domain/valueAxis';
 import { useFormatter } from '../../hooks/useFormatter';
 import { HIDDEN_AMOUNT } from '../../i18n/numberFormatter';
 import { spacing } from '../../styles/tokens';
@@ -39,10 +35,10 @@ export function ChartFrame({
   children,
 }: ChartFrameProps): ReactElement {
   const styles = useStyles();
-  const { formatAmount } = useFormatter();
+  const { formatCompactAmount } = useFormatter();
   const ticks = axis.ticksMinor.map(valueMinor => ({
     valueMinor,
-    label: formatAmount(valueMinor, TICK_FORMAT),
+    label: formatCompactAmount(valueMinor),
     top: Math.round(getValueOffset(axis, valueMinor, plotHeight)),
   }));
   return (

@@ -6,8 +6,8 @@ import { radii, spacing } from '../../styles/tokens';
 import { createThemedStyles, useTheme } from '../../styles/useTheme';
 import { AmountText } from '../AmountText';
 import { AppText } from '../AppText';
+import { PLOT_HEIGHT, PLOT_INSET, type PlotPoint } from './plotLayout';
 import { PointMarker } from './PointMarker';
-import { PLOT_HEIGHT, PLOT_INSET, type PlotPoint } from './trajectoryLayout';
 
 export interface ChartTooltipProps {
   point: PlotPoint;

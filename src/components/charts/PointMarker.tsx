@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle } from 'react-native-svg';
 import { useTheme } from '../../styles/useTheme';
-import type { PlotPoint } from './trajectoryLayout';
+import type { PlotPoint } from './plotLayout';
 
 export interface PointMarkerProps {
   point: Pick<PlotPoint, 'x' | 'y' | 'pointType' | 'isIncomplete'>;

@@ -6,7 +6,6 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { selectRangePoints, type ChartRange } from '../../domain/chartRange';
 import { getChangeRatio } from '../../domain/money';
 import type { TrajectoryPoint } from '../../domain/netWorth';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -17,20 +16,22 @@ import { getChangePrecision } from '../ChangeText';
 import { Pill, type PillProps } from '../Pill';
 
 export interface RangeChangeProps {
+  /** The points in the range, and at least one. */
   points: TrajectoryPoint[];
-  range: ChartRange;
-  /** Whether the value at either end of `range` leaves out an amount. */
+  /** Shown after the change, instead of the date of the first point. */
+  rangeName?: string;
+  /** Whether the first or the last point leaves out an amount. */
   isIncomplete: boolean;
 }
 
 export function RangeChange({
   points,
-  range,
+  rangeName,
   isIncomplete,
 }: RangeChangeProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatDate, formatPercent } = useFormatter();
-  const [start] = selectRangePoints(points, range);
+  const [start] = points;
   const end = points[points.length - 1];
 
   function describeChange(): Pick<PillProps, 'icon' | 'label'> {
@@ -67,9 +68,8 @@ export function RangeChange({
       <Pill variant="header" {...describeChange()} />
       {points.length > 1 && !isIncomplete && (
         <AppText variant="caption" color="onHeaderSecondary">
-          {start === points[0]
-            ? t('dashboard.netWorth.since', { date: formatDate(start.date) })
-            : t(`dashboard.ranges.${range}.name`)}
+          {rangeName ??
+            t('dashboard.netWorth.since', { date: formatDate(start.date) })}
         </AppText>
       )}
     </View>

@@ -31,8 +31,6 @@ async function renderChart(settingsChanges = {}) {
         >
           <OverlayHost>
             <TrajectoryChart
-              title="Trajectory"
-              pointTypeLabels={{ snapshot: 'Snapshot', estimate: 'Estimated' }}
               points={POINTS}
               range="all"
               onChangeRange={jest.fn()}

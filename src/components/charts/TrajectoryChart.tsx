@@ -1,48 +1,40 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { CalendarDate } from '../../domain/calendarDate';
 import {
-  CHART_RANGES,
   extendRange,
   selectRangePoints,
   type ChartRange,
 } from '../../domain/chartRange';
-import { markIncompletePoints } from '../../domain/chartSampling';
+import {
+  markIncompletePoints,
+  type ChartPoint,
+} from '../../domain/chartSampling';
 import type { TrajectoryPoint } from '../../domain/netWorth';
-import { buildLineAxis } from '../../domain/valueAxis';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { spacing } from '../../styles/tokens';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
+import type { ValueAxis } from '../../domain/valueAxis';
 import { IconButton } from '../IconButton';
 import { useDatePicker } from '../pickers/useDatePicker';
-import { SegmentedControl } from '../SegmentedControl';
-import { ChartFrame } from './ChartFrame';
-import { buildTrajectoryLayout, PLOT_HEIGHT } from './trajectoryLayout';
-import { TrajectoryLegend, type PointTypeLabels } from './TrajectoryLegend';
-import { TrajectoryPlot } from './TrajectoryPlot';
-import {
-  TrajectoryPointer,
-  type TrajectoryPointerHandle,
-} from './TrajectoryPointer';
+import type { ChartPointerHandle } from './ChartPointer';
+import { LineChartCard, type RangeProps } from './LineChartCard';
+import { buildTrajectoryLayout } from './plotLayout';
+import { TrajectoryLine } from './TrajectoryLine';
 
-export interface TrajectoryChartProps {
-  title: string;
-  pointTypeLabels: PointTypeLabels;
+export interface TrajectoryChartProps extends RangeProps {
   /** The whole history from `buildTrajectory`: one point a day, and at least one. */
   points: TrajectoryPoint[];
   /** The dates of the snapshots that leave out a line. */
   incompleteDates?: CalendarDate[];
-  range: ChartRange;
-  onChangeRange(range: ChartRange): void;
 }
 
-/** A card with the chart of a daily value, its range tabs and the look-up of one day. */
+/** The chart of the daily net worth, with the look-up of one day. */
 export function TrajectoryChart({
-  title,
-  pointTypeLabels,
   points,
   incompleteDates,
   range,
@@ -50,8 +42,7 @@ export function TrajectoryChart({
 }: TrajectoryChartProps): ReactElement {
   const { t } = useTranslation();
   const pickDate = useDatePicker();
-  const { width, onLayout } = useLayoutSize();
-  const pointerRef = useRef<TrajectoryPointerHandle>(null);
+  const pointerRef = useRef<ChartPointerHandle>(null);
   const [lookupDate, setLookupDate] = useState<CalendarDate>();
 
   const rangePoints = useMemo(
@@ -59,15 +50,10 @@ export function TrajectoryChart({
       selectRangePoints(markIncompletePoints(points, incompleteDates), range),
     [points, incompleteDates, range],
   );
-  // The axis fits every day, not only the samples: those depend on the width that its labels leave.
-  const axis = useMemo(
-    () => buildLineAxis(rangePoints.map(point => point.netWorthMinor)),
-    [rangePoints],
-  );
-  const layout = useMemo(
-    () =>
-      width > 0 && buildTrajectoryLayout(rangePoints, axis, width, lookupDate),
-    [rangePoints, axis, width, lookupDate],
+  const buildLayout = useCallback(
+    (dailyPoints: ChartPoint[], axis: ValueAxis, width: number) =>
+      buildTrajectoryLayout(dailyPoints, axis, width, lookupDate),
+    [lookupDate],
   );
 
   function showRange(newRange: ChartRange, selectedDate?: CalendarDate): void {
@@ -90,74 +76,21 @@ export function TrajectoryChart({
   }
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="emphasis">
-          {title}
-        </AppText>
-        <TrajectoryLegend
-          pointTypeLabels={pointTypeLabels}
-          hasIncompleteSnapshot={rangePoints.some(
-            point => point.isIncomplete && point.pointType === 'snapshot',
-          )}
+    <LineChartCard
+      title={t('dashboard.chart.title')}
+      points={rangePoints}
+      range={range}
+      onChangeRange={showRange}
+      buildLayout={buildLayout}
+      LineComponent={TrajectoryLine}
+      pointerRef={pointerRef}
+      action={
+        <IconButton
+          icon={CalendarSearch}
+          label={t('dashboard.chart.lookUp')}
+          onPress={lookUpDate}
         />
-      </View>
-      <ChartFrame axis={axis} plotHeight={PLOT_HEIGHT} onPlotLayout={onLayout}>
-        <View style={styles.plot}>
-          {layout && (
-            <>
-              <TrajectoryPlot layout={layout} />
-              <TrajectoryPointer
-                ref={pointerRef}
-                label={title}
-                layout={layout}
-                pointTypeLabels={pointTypeLabels}
-              />
-            </>
-          )}
-        </View>
-      </ChartFrame>
-      {points.length === 1 ? (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('dashboard.chart.singlePoint')}
-        </AppText>
-      ) : (
-        <View style={styles.controls}>
-          <View style={styles.rangeTabs}>
-            <SegmentedControl
-              label={t('dashboard.chart.range')}
-              segments={CHART_RANGES.map(value => ({
-                value,
-                label: t(`dashboard.ranges.${value}.label`),
-                accessibilityLabel: t(`dashboard.ranges.${value}.name`),
-              }))}
-              value={range}
-              onChange={showRange}
-            />
-          </View>
-          <IconButton
-            icon={CalendarSearch}
-            label={t('dashboard.chart.lookUp')}
-            onPress={lookUpDate}
-          />
-        </View>
-      )}
-    </Card>
+      }
+    />
   );
 }
-
-const DATE_AXIS_HEIGHT = 22;
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  plot: { height: PLOT_HEIGHT + DATE_AXIS_HEIGHT },
-  controls: { flexDirection: 'row', gap: spacing.xs },
-  rangeTabs: { flex: 1 },
-});

@@ -1,30 +1,23 @@
 import { useId, type ReactElement } from 'react';
 import { CurveType, LineChart } from 'react-native-gifted-charts';
-import { LinearGradient, Stop } from 'react-native-svg';
 import { useTheme } from '../../styles/useTheme';
+import { AreaGradient } from './AreaGradient';
 import { FRAMED_CHART_PROPS } from './ChartFrame';
-import {
-  PLOT_HEIGHT,
-  PLOT_INSET,
-  type TrajectoryLayout,
-} from './trajectoryLayout';
+import { PLOT_HEIGHT, type PlotLayout } from './plotLayout';
 
 export interface TrajectoryLineProps {
-  layout: TrajectoryLayout;
+  layout: PlotLayout;
 }
 
-/** The dashed line and the area below it. */
+/** A dashed line through evenly spaced points, and the area below it. */
 export function TrajectoryLine({ layout }: TrajectoryLineProps): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
 
+  const [firstPoint, secondPoint] = layout.points;
+
   function renderGradient(): ReactElement {
-    return (
-      <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-        <Stop offset={0} stopColor={colors.chartArea} stopOpacity={0.4} />
-        <Stop offset={1} stopColor={colors.chartArea} stopOpacity={0} />
-      </LinearGradient>
-    );
+    return <AreaGradient id={gradientId} />;
   }
 
   return (
@@ -36,8 +29,8 @@ export function TrajectoryLine({ layout }: TrajectoryLineProps): ReactElement {
       width={layout.width}
       // Puts `maxValue` exactly at the top edge, where the markers and grid lines expect it.
       yAxisExtraHeight={1}
-      initialSpacing={PLOT_INSET}
-      spacing={layout.pointSpacing}
+      initialSpacing={firstPoint.x}
+      spacing={secondPoint.x - firstPoint.x}
       hideDataPoints
       curved
       // A cubic curve overshoots its points.

@@ -14,14 +14,11 @@ export interface CategorySegment {
   hasTotal: boolean;
 }
 
-/** A share this close to none or all of the total gets a decimal, so that it does not read as 0% or 100%. */
-const EXTREME_SHARE = 0.01;
-
 /** Adds to each of `totals` what a chart of shares needs to show it. */
 export function useCategorySegments<
   Total extends { categoryId: string; share: number; excludedCount: number },
 >(totals: Total[]): (Total & CategorySegment)[] {
-  const { formatPercent } = useFormatter();
+  const { formatShare } = useFormatter();
   const { getCategory } = useCategories();
   const categories = totals.map(total => getCategory(total.categoryId));
   const fills = listSegmentFills(
@@ -32,10 +29,7 @@ export function useCategorySegments<
     ...total,
     category: categories[index],
     fill: fills[index],
-    shareText: formatPercent(total.share, {
-      fractionDigits:
-        Math.min(total.share, 1 - total.share) < EXTREME_SHARE ? 1 : 0,
-    }),
+    shareText: formatShare(total.share),
     hasTotal: total.share > 0 || total.excludedCount === 0,
   }));
 }

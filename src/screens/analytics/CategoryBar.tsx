@@ -47,12 +47,14 @@ export function CategoryBar({
             {hasTotal && <AmountText amountMinor={totalMinor} />}
           </View>
         </View>
-        <View
-          style={[
-            styles.bar,
-            { width: `${fraction * 100}%`, backgroundColor: fill },
-          ]}
-        />
+        {hasTotal && (
+          <View
+            style={[
+              styles.bar,
+              { width: `${fraction * 100}%`, backgroundColor: fill },
+            ]}
+          />
+        )}
       </View>
     </Touchable>
   );

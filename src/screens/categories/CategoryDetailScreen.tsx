@@ -4,13 +4,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { LineChartSkeleton } from '../../components/charts/LineChartCard';
 import { GradientHeader } from '../../components/GradientHeader';
+import { HeadlineSkeleton } from '../../components/HeadlineSkeleton';
 import { IconButton } from '../../components/IconButton';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { NavigationBar } from '../../components/NavigationBar';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { buildBalanceTrajectory } from '../../domain/allocation';
+import { selectBalancePoints } from '../../domain/allocation';
 import type { ChartRange } from '../../domain/chartRange';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RootStackParamList } from '../../navigation/routes';
@@ -18,12 +21,6 @@ import {
   useGetCategoryHistoryQuery,
   useListCategoriesWithUsageQuery,
 } from '../../store/categoriesApi';
-import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/sessionSlice';
-import {
-  DashboardSkeleton,
-  HeadlineSkeleton,
-} from '../dashboard/DashboardSkeleton';
 import { CategoryHeadline } from './CategoryHeadline';
 import { CategoryHistoryView } from './CategoryHistoryView';
 import { useCategoryActions } from './useCategoryActions';
@@ -43,15 +40,14 @@ export function CategoryDetailScreen({
   const { getCategoryName } = useFormatter();
   const editCategory = useCategoryEditor();
   const { restoreCategory } = useCategoryActions();
-  const today = useAppSelector(selectToday);
   const category = useListCategoriesWithUsageQuery().data?.find(
     ({ id }) => id === categoryId,
   );
   const query = useGetCategoryHistoryQuery(categoryId);
   const [range, setRange] = useState<ChartRange>('year');
   const points = useMemo(
-    () => buildBalanceTrajectory(query.data?.points ?? [], today),
-    [query.data, today],
+    () => selectBalancePoints(query.data?.points ?? [], range),
+    [query.data, range],
   );
 
   async function openEditor(): Promise<void> {
@@ -77,13 +73,8 @@ export function CategoryDetailScreen({
         }
       />
       {query.isLoading && <HeadlineSkeleton />}
-      {category && query.data && (
-        <CategoryHeadline
-          category={category}
-          balances={query.data.points}
-          points={points}
-          range={range}
-        />
+      {category && points.length > 0 && (
+        <CategoryHeadline category={category} points={points} />
       )}
     </GradientHeader>
   );
@@ -101,7 +92,15 @@ export function CategoryDetailScreen({
             }}
           />
         )}
-        <QueryBoundary query={query} skeleton={<DashboardSkeleton />}>
+        <QueryBoundary
+          query={query}
+          skeleton={
+            <>
+              <LineChartSkeleton />
+              <ListSkeleton rowCount={2} />
+            </>
+          }
+        >
           {history =>
             category && (
               <CategoryHistoryView

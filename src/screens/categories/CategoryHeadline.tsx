@@ -1,73 +1,44 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { CategoryBadge } from '../../components/CategoryBadge';
 import { RangeChange } from '../../components/charts/RangeChange';
 import { HeroAmount } from '../../components/HeroAmount';
-import type { BalancePoint } from '../../domain/allocation';
 import type { Category } from '../../domain/category';
-import { selectRangePoints, type ChartRange } from '../../domain/chartRange';
-import type { TrajectoryPoint } from '../../domain/netWorth';
+import type { ChartPoint } from '../../domain/chartSampling';
 import { useFormatter } from '../../hooks/useFormatter';
-import { radii, spacing } from '../../styles/tokens';
-import { createThemedStyles } from '../../styles/useTheme';
 
 export interface CategoryHeadlineProps {
   category: Category;
-  balances: BalancePoint[];
-  points: TrajectoryPoint[];
-  range: ChartRange;
+  /** The balances in the chart's range, and at least one. */
+  points: ChartPoint[];
 }
 
-/** The category's latest balance and its change over `range`; nothing while it has no history. */
+/** The category's latest balance, and its change since the first of `points`. */
 export function CategoryHeadline({
   category,
-  balances,
   points,
-  range,
-}: CategoryHeadlineProps): ReactNode {
-  const styles = useStyles();
+}: CategoryHeadlineProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const latestBalance = balances.at(-1);
-  if (!latestBalance) {
-    return null;
-  }
-  const startDate = selectRangePoints(points, range)[0].date;
-  const startBalance =
-    balances.filter(balance => balance.date <= startDate).at(-1) ?? balances[0];
+  const latestPoint = points[points.length - 1];
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.balance}>
-          <AppText weight="medium" color="onHeaderSecondary">
-            {t(
-              category.kind === 'liability'
-                ? 'categories.detail.balance.liability'
-                : 'categories.detail.balance.asset',
-              { date: formatDate(latestBalance.date) },
-            )}
-          </AppText>
-          <HeroAmount amountMinor={latestBalance.totalMinor} />
-        </View>
-        <View style={styles.badge}>
-          <CategoryBadge category={category} size={52} />
-        </View>
+      <View>
+        <AppText weight="medium" color="onHeaderSecondary">
+          {t(
+            category.kind === 'liability'
+              ? 'categories.detail.balance.liability'
+              : 'categories.detail.balance.asset',
+            { date: formatDate(latestPoint.date) },
+          )}
+        </AppText>
+        <HeroAmount amountMinor={latestPoint.netWorthMinor} />
       </View>
       <RangeChange
         points={points}
-        range={range}
-        isIncomplete={
-          startBalance.excludedCount + latestBalance.excludedCount > 0
-        }
+        isIncomplete={points[0].isIncomplete || latestPoint.isIncomplete}
       />
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  balance: { flex: 1, gap: 2 },
-  badge: { borderRadius: radii.round, backgroundColor: colors.surface },
-}));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { BalanceRow } from '../../components/balances/BalanceRow';
@@ -7,9 +7,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CATEGORY_ICON_COMPONENTS } from '../../components/categoryIcons';
 import {
-  TrajectoryChart,
-  type TrajectoryChartProps,
-} from '../../components/charts/TrajectoryChart';
+  BalanceChart,
+  type BalanceChartProps,
+} from '../../components/charts/BalanceChart';
 import { EmptyState } from '../../components/EmptyState';
 import { Pill } from '../../components/Pill';
 import { ExclusionBanner } from '../../components/rates/ExclusionBanner';
@@ -17,10 +17,12 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import type { CategoryHistory } from '../../domain/allocation';
 import type { Category } from '../../domain/category';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/sessionSlice';
 
-export interface CategoryHistoryViewProps extends Pick<
-  TrajectoryChartProps,
-  'points' | 'range' | 'onChangeRange'
+export interface CategoryHistoryViewProps extends Omit<
+  BalanceChartProps,
+  'title'
 > {
   category: Category;
   history: CategoryHistory;
@@ -33,13 +35,8 @@ export function CategoryHistoryView({
 }: CategoryHistoryViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const incompleteDates = useMemo(
-    () =>
-      history.points
-        .filter(point => point.excludedCount > 0)
-        .map(point => point.date),
-    [history],
-  );
+  const today = useAppSelector(selectToday);
+  const firstIncomplete = history.points.find(point => point.excludedCount > 0);
   const latestBalance = history.points.at(-1);
 
   if (!latestBalance) {
@@ -61,21 +58,12 @@ export function CategoryHistoryView({
     );
   }
   const { snapshotId, date } = latestBalance;
-  const isLatestToday = chartProps.points.at(-1)?.date === date;
   return (
     <>
-      <TrajectoryChart
-        title={t('categories.detail.history')}
-        pointTypeLabels={{
-          snapshot: t('dashboard.chart.snapshot'),
-          estimate: t('categories.detail.lastKnown'),
-        }}
-        incompleteDates={incompleteDates}
-        {...chartProps}
-      />
-      {incompleteDates.length > 0 && (
+      <BalanceChart title={t('categories.detail.history')} {...chartProps} />
+      {firstIncomplete && (
         <ExclusionBanner
-          scope={{ snapshots: { startDate: incompleteDates[0] } }}
+          scope={{ snapshots: { startDate: firstIncomplete.date } }}
         />
       )}
       <Section
@@ -86,7 +74,7 @@ export function CategoryHistoryView({
             onPress={() =>
               navigation.navigate(
                 'SnapshotEditor',
-                isLatestToday ? { snapshotId } : undefined,
+                date === today ? { snapshotId } : undefined,
               )
             }
           />
@@ -105,6 +93,7 @@ export function CategoryHistoryView({
                 key={line.id}
                 line={line}
                 date={date}
+                hidesCategory
                 onPress={() =>
                   navigation.navigate('SnapshotDetail', { snapshotId })
                 }

@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { RangeProps } from '../../components/charts/LineChartCard';
 import { TrajectoryChart } from '../../components/charts/TrajectoryChart';
 import { ExclusionBanner } from '../../components/rates/ExclusionBanner';
 import { getEarlierDate } from '../../domain/calendarDate';
-import type { ChartRange } from '../../domain/chartRange';
 import type { DashboardOverview } from '../../operations/overviews';
 import { AllocationSection } from './AllocationSection';
 import { EmptyDashboard } from './EmptyDashboard';
@@ -12,10 +11,8 @@ import { MonthSection } from './MonthSection';
 import { RecentSection } from './RecentSection';
 import { SnapshotPrompt } from './SnapshotPrompt';
 
-export interface DashboardContentProps {
+export interface DashboardContentProps extends RangeProps {
   overview: DashboardOverview;
-  range: ChartRange;
-  onChangeRange(range: ChartRange): void;
 }
 
 export function DashboardContent({
@@ -23,7 +20,6 @@ export function DashboardContent({
   range,
   onChangeRange,
 }: DashboardContentProps): ReactElement {
-  const { t } = useTranslation();
   const { netWorth, allocation, month, recentTransactions } = overview;
   const { snapshots, points } = overview.trajectory;
   const incompleteDates = useMemo(
@@ -46,11 +42,6 @@ export function DashboardContent({
     <>
       {netWorth && (
         <TrajectoryChart
-          title={t('dashboard.chart.title')}
-          pointTypeLabels={{
-            snapshot: t('dashboard.chart.snapshot'),
-            estimate: t('dashboard.chart.estimate'),
-          }}
           points={points}
           incompleteDates={incompleteDates}
           range={range}

@@ -1,6 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
+import { LineChartSkeleton } from '../../components/charts/LineChartCard';
+import { HeadlineSkeleton } from '../../components/HeadlineSkeleton';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -8,7 +11,6 @@ import type { ChartRange } from '../../domain/chartRange';
 import { useGetDashboardOverviewQuery } from '../../store/overviewsApi';
 import { DashboardContent } from './DashboardContent';
 import { DashboardHeader } from './DashboardHeader';
-import { DashboardSkeleton, HeadlineSkeleton } from './DashboardSkeleton';
 import { Headline } from './Headline';
 
 export function DashboardScreen(): ReactElement {
@@ -28,7 +30,15 @@ export function DashboardScreen(): ReactElement {
         ref={scrollViewRef}
         header={<DashboardHeader>{!query.isError && headline}</DashboardHeader>}
       >
-        <QueryBoundary query={query} skeleton={<DashboardSkeleton />}>
+        <QueryBoundary
+          query={query}
+          skeleton={
+            <>
+              <LineChartSkeleton />
+              <ListSkeleton rowCount={3} />
+            </>
+          }
+        >
           {overview => (
             <DashboardContent
               overview={overview}

@@ -26,8 +26,12 @@ export function Headline({
 }: HeadlineProps): ReactElement {
   const { t } = useTranslation();
   const showNetWorth = useNetWorthSheet();
+  const rangePoints = netWorth
+    ? selectRangePoints(trajectory.points, range)
+    : [];
+  const isWholeHistory = rangePoints.length === trajectory.points.length;
   const { data: rangeStart } = useGetNetWorthOnDateQuery(
-    netWorth ? selectRangePoints(trajectory.points, range)[0].date : skipToken,
+    rangePoints.at(0)?.date ?? skipToken,
   );
 
   if (!netWorth) {
@@ -57,8 +61,10 @@ export function Headline({
         <HeroAmount amountMinor={netWorth.netWorthMinor} />
       </Touchable>
       <RangeChange
-        points={trajectory.points}
-        range={range}
+        points={rangePoints}
+        rangeName={
+          isWholeHistory ? undefined : t(`dashboard.ranges.${range}.name`)
+        }
         isIncomplete={
           netWorth.excludedCount + (rangeStart?.excludedCount ?? 0) > 0
         }

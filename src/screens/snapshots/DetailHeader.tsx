@@ -6,15 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { GradientHeader } from '../../components/GradientHeader';
+import { HeadlineSkeleton } from '../../components/HeadlineSkeleton';
 import { HeroAmount } from '../../components/HeroAmount';
 import { IconButton } from '../../components/IconButton';
 import { IncompleteTag } from '../../components/IncompleteTag';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Pill } from '../../components/Pill';
-import { Skeleton } from '../../components/Skeleton';
 import type { SnapshotSummary } from '../../domain/snapshot';
 import { useFormatter } from '../../hooks/useFormatter';
-import { radii, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 
 export interface DetailHeaderProps {
   /** `undefined` while loading, and `null` when there is nothing to show. */
@@ -84,18 +84,7 @@ export function DetailHeader({ snapshot }: DetailHeaderProps): ReactElement {
         }
       />
       {snapshot && <Totals snapshot={snapshot} />}
-      {snapshot === undefined && (
-        <>
-          <Skeleton width={80} height={14} color="headerControl" />
-          <Skeleton width={210} height={40} color="headerControl" />
-          <Skeleton
-            width={260}
-            height={32}
-            radius={radii.round}
-            color="headerControl"
-          />
-        </>
-      )}
+      {snapshot === undefined && <HeadlineSkeleton />}
     </GradientHeader>
   );
 }

@@ -67,7 +67,6 @@ export const categories: typeof english = {
       liability: 'Geschuldet am {{date}}',
     },
     history: 'Verlauf',
-    lastKnown: 'Zuletzt bekannt',
     holdings: 'Positionen',
     update: 'Aktualisieren',
     noHoldings: 'Dein letzter Stand enthält keine Position dieser Kategorie.',

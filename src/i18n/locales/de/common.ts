@@ -44,6 +44,12 @@ export const common: typeof english = {
     quarter: 'Q{{number}}',
     half: 'H{{number}}',
   },
+  compactUnits: {
+    thousand: '\u00a0Tsd.',
+    million: '\u00a0Mio.',
+    billion: '\u00a0Mrd.',
+    trillion: '\u00a0Bio.',
+  },
   periodTypes: {
     day: 'Tag',
     week: 'Woche',

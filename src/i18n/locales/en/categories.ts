@@ -64,7 +64,6 @@ export const categories = {
       liability: 'Owed on {{date}}',
     },
     history: 'History',
-    lastKnown: 'Last known',
     holdings: 'Holdings',
     update: 'Update',
     noHoldings: 'Your latest snapshot has no balance in this category.',

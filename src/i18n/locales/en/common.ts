@@ -42,6 +42,12 @@ export const common = {
     quarter: 'Q{{number}}',
     half: 'H{{number}}',
   },
+  compactUnits: {
+    thousand: 'k',
+    million: 'M',
+    billion: 'B',
+    trillion: 'T',
+  },
   periodTypes: {
     day: 'Day',
     week: 'Week',

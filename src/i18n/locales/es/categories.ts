@@ -66,7 +66,6 @@ export const categories: typeof english = {
       liability: 'Deuda el {{date}}',
     },
     history: 'Historial',
-    lastKnown: 'Último dato',
     holdings: 'Saldos',
     update: 'Actualizar',
     noHoldings: 'Tu último balance no tiene saldos en esta categoría.',

@@ -44,6 +44,12 @@ export const common: typeof english = {
     quarter: 'T{{number}}',
     half: 'S{{number}}',
   },
+  compactUnits: {
+    thousand: '\u00a0mil',
+    million: '\u00a0M',
+    billion: '\u00a0mil\u00a0M',
+    trillion: '\u00a0bill.',
+  },
   periodTypes: {
     day: 'Día',
     week: 'Semana',

@@ -67,7 +67,6 @@ export const categories: typeof english = {
       liability: 'Dû au {{date}}',
     },
     history: 'Historique',
-    lastKnown: 'Dernier connu',
     holdings: 'Soldes',
     update: 'Mettre à jour',
     noHoldings: 'Votre dernier bilan n’a aucun solde dans cette catégorie.',

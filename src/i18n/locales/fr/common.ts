@@ -44,6 +44,12 @@ export const common: typeof english = {
     quarter: 'T{{number}}',
     half: 'S{{number}}',
   },
+  compactUnits: {
+    thousand: '\u00a0k',
+    million: '\u00a0M',
+    billion: '\u00a0Md',
+    trillion: '\u00a0Bn',
+  },
   periodTypes: {
     day: 'Jour',
     week: 'Semaine',

@@ -17,20 +17,18 @@ import type { CalendarDate } from '../../domain/calendarDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { ChartTooltip } from './ChartTooltip';
-import { findNearestPoint, type TrajectoryLayout } from './trajectoryLayout';
-import type { PointTypeLabels } from './TrajectoryLegend';
+import { findNearestPoint, type PlotLayout } from './plotLayout';
 import { useSpokenAmount } from './useSpokenAmount';
 
-export interface TrajectoryPointerHandle {
+export interface ChartPointerHandle {
   selectDate(date: CalendarDate | null): void;
 }
 
-export interface TrajectoryPointerProps {
+export interface ChartPointerProps {
   /** Read by screen readers. */
   label: string;
-  layout: TrajectoryLayout;
-  pointTypeLabels: PointTypeLabels;
-  ref: Ref<TrajectoryPointerHandle>;
+  layout: PlotLayout;
+  ref?: Ref<ChartPointerHandle>;
 }
 
 /** The first axis on which a touch moves this far decides between dragging the pointer and scrolling the screen. */
@@ -44,12 +42,11 @@ const TAP_DISMISS_DISTANCE = 12;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The interactive layer of the chart. It owns the selection, so that dragging re-renders nothing else. */
-export function TrajectoryPointer({
+export function ChartPointer({
   label,
   layout: { points, width },
-  pointTypeLabels,
   ref,
-}: TrajectoryPointerProps): ReactElement {
+}: ChartPointerProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const formatSpokenAmount = useSpokenAmount();
@@ -62,7 +59,7 @@ export function TrajectoryPointer({
   const pointIndex = points.indexOf(point);
   const caption = [
     formatDate(point.date),
-    pointTypeLabels[point.pointType],
+    t(`dashboard.chart.${point.pointType}`),
     ...(point.isIncomplete ? [t('common.incomplete')] : []),
   ].join(' · ');
 

@@ -2,18 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import type { TrajectoryPoint } from '../../domain/netWorth';
+import type { ChartPoint } from '../../domain/chartSampling';
 import { spacing } from '../../styles/tokens';
 import { useTheme } from '../../styles/useTheme';
 import { AppText } from '../AppText';
+import { MAX_DOT_RADIUS } from './plotLayout';
 import { PointMarker } from './PointMarker';
-import { MAX_DOT_RADIUS } from './trajectoryLayout';
 
-export type PointTypeLabels = Record<TrajectoryPoint['pointType'], string>;
-
-export interface TrajectoryLegendProps {
-  pointTypeLabels: PointTypeLabels;
-  hasIncompleteSnapshot: boolean;
+export interface ChartLegendProps {
+  points: ChartPoint[];
 }
 
 interface LegendItemProps {
@@ -48,18 +45,17 @@ function LegendItem({
   );
 }
 
-export function TrajectoryLegend({
-  pointTypeLabels,
-  hasIncompleteSnapshot,
-}: TrajectoryLegendProps): ReactElement {
+export function ChartLegend({ points }: ChartLegendProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.legend}>
-      <LegendItem label={pointTypeLabels.snapshot}>
+      <LegendItem label={t('dashboard.chart.snapshot')}>
         <PointMarker point={DOT} radius={MAX_DOT_RADIUS} />
       </LegendItem>
-      {hasIncompleteSnapshot && (
+      {points.some(
+        point => point.isIncomplete && point.pointType === 'snapshot',
+      ) && (
         <LegendItem label={t('common.incomplete')}>
           <PointMarker
             point={{ ...DOT, isIncomplete: true }}
@@ -67,16 +63,21 @@ export function TrajectoryLegend({
           />
         </LegendItem>
       )}
-      <LegendItem label={pointTypeLabels.estimate} symbolWidth={LINE_WIDTH}>
-        <Line
-          x2={LINE_WIDTH}
-          y1={DOT.y}
-          y2={DOT.y}
-          stroke={colors.chartLine}
-          strokeWidth={2}
-          strokeDasharray={[4, 4]}
-        />
-      </LegendItem>
+      {points.some(point => point.pointType === 'estimate') && (
+        <LegendItem
+          label={t('dashboard.chart.estimate')}
+          symbolWidth={LINE_WIDTH}
+        >
+          <Line
+            x2={LINE_WIDTH}
+            y1={DOT.y}
+            y2={DOT.y}
+            stroke={colors.chartLine}
+            strokeWidth={2}
+            strokeDasharray={[4, 4]}
+          />
+        </LegendItem>
+      )}
     </View>
   );
 }

@@ -8,11 +8,9 @@ export interface PlotPoint extends ChartPoint {
   y: number;
 }
 
-export interface TrajectoryLayout {
+export interface PlotLayout {
   width: number;
-  axis: ValueAxis;
   points: PlotPoint[];
-  pointSpacing: number;
   dotRadius: number;
   dateTicks: (DateTick & { x: number })[];
 }
@@ -67,7 +65,7 @@ export function buildTrajectoryLayout(
   axis: ValueAxis,
   width: number,
   pinnedDate?: CalendarDate,
-): TrajectoryLayout {
+): PlotLayout {
   const lineWidth = width - 2 * PLOT_INSET;
   const samples = samplePoints(
     dailyPoints,
@@ -91,14 +89,35 @@ export function buildTrajectoryLayout(
     );
     return { ...tick, x: firstX + position * pointSpacing };
   });
-  return {
-    width,
-    axis,
-    points,
-    pointSpacing,
-    dotRadius: getDotRadius(points),
-    dateTicks,
-  };
+  return { width, points, dotRadius: getDotRadius(points), dateTicks };
+}
+
+/** Positions each of `snapshotPoints`, of which there is at least one, in proportion to its date. */
+export function buildSnapshotLayout(
+  snapshotPoints: ChartPoint[],
+  axis: ValueAxis,
+  width: number,
+): PlotLayout {
+  const startDate = snapshotPoints[0].date;
+  const endDate = snapshotPoints[snapshotPoints.length - 1].date;
+  const dayCount = countDaysBetween(startDate, endDate);
+
+  function getDateOffset(date: CalendarDate): number {
+    const fraction =
+      dayCount === 0 ? 0.5 : countDaysBetween(startDate, date) / dayCount;
+    return PLOT_INSET + fraction * (width - 2 * PLOT_INSET);
+  }
+
+  const points = snapshotPoints.map(point => ({
+    ...point,
+    x: getDateOffset(point.date),
+    y: getValueOffset(axis, point.netWorthMinor, PLOT_HEIGHT),
+  }));
+  const dateTicks = listDateTicks({ startDate, endDate }, width).map(tick => ({
+    ...tick,
+    x: getDateOffset(tick.date),
+  }));
+  return { width, points, dotRadius: getDotRadius(points), dateTicks };
 }
 
 /** The point nearest to `x`. A snapshot counts as `snapshotBias` points nearer than it is. */

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { DATE_LABEL_WIDTHS } from '../../domain/dateAxis';
@@ -6,16 +6,13 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../styles/tokens';
 import { useTheme } from '../../styles/useTheme';
 import { AppText } from '../AppText';
+import { MAX_DOT_RADIUS, PLOT_HEIGHT, type PlotLayout } from './plotLayout';
 import { PointMarker } from './PointMarker';
-import {
-  MAX_DOT_RADIUS,
-  PLOT_HEIGHT,
-  type TrajectoryLayout,
-} from './trajectoryLayout';
-import { TrajectoryLine } from './TrajectoryLine';
 
-export interface TrajectoryPlotProps {
-  layout: TrajectoryLayout;
+export interface LinePlotProps {
+  layout: PlotLayout;
+  /** Draws the line through two or more points. */
+  LineComponent: ComponentType<{ layout: PlotLayout }>;
 }
 
 const DATE_STYLES = {
@@ -30,9 +27,10 @@ const SINGLE_POINT_HALO_RADII = [26, 14];
 const DOT_OUTLINE_WIDTH = 2;
 
 /** The static part of the chart: the line, its markers and the date labels. */
-export const TrajectoryPlot = memo(function TrajectoryPlotView({
+export const LinePlot = memo(function LinePlotView({
   layout,
-}: TrajectoryPlotProps): ReactElement {
+  LineComponent,
+}: LinePlotProps): ReactElement {
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const { points, dotRadius, dateTicks } = layout;
@@ -42,7 +40,7 @@ export const TrajectoryPlot = memo(function TrajectoryPlotView({
     .filter(point => point.pointType === 'snapshot');
   return (
     <View aria-hidden style={styles.layer}>
-      {points.length > 1 && <TrajectoryLine layout={layout} />}
+      {points.length > 1 && <LineComponent layout={layout} />}
       <View testID="markers" style={styles.layer}>
         <Svg width="100%" height="100%">
           {points.length === 1 &&

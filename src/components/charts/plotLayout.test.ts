@@ -1,6 +1,10 @@
 import { addMonths } from '../../domain/calendarDate';
 import { buildTrajectory } from '../../domain/netWorth';
-import { buildTrajectoryLayout, findNearestPoint } from './trajectoryLayout';
+import {
+  buildSnapshotLayout,
+  buildTrajectoryLayout,
+  findNearestPoint,
+} from './plotLayout';
 
 /** A plot 270 wide, with a snapshot on the first of each of the last `snapshotCount` months. */
 function buildLayout(snapshotCount) {
@@ -30,6 +34,26 @@ test.each([
   [121, 0.8],
 ])('%i snapshots have dots of radius %d', (snapshotCount, expected) => {
   expect(buildLayout(snapshotCount).dotRadius).toBeCloseTo(expected, 1);
+});
+
+describe('buildSnapshotLayout', () => {
+  function listOffsets(dates) {
+    return buildSnapshotLayout(
+      dates.map(date => ({ date, netWorthMinor: 50, pointType: 'snapshot' })),
+      { minMinor: 0, maxMinor: 100 },
+      214,
+    ).points.map(point => point.x);
+  }
+
+  test('spaces snapshots by the days between them', () => {
+    expect(listOffsets(['2026-12-01', '2026-12-06', '2026-12-21'])).toEqual([
+      7, 57, 207,
+    ]);
+  });
+
+  test('centres a single snapshot', () => {
+    expect(listOffsets(['2026-12-01'])).toEqual([107]);
+  });
 });
 
 describe('findNearestPoint', () => {
