@@ -31,6 +31,8 @@ function getShrinkStyle(variant: TextVariant): TextStyle {
   const { lineHeight, ...font } = typography[variant];
   return {
     ...font,
+    // Android's padding would make the line taller than FONT_LINE_HEIGHT_RATIO.
+    includeFontPadding: false,
     flexShrink: 1,
     maxWidth: '100%',
     marginVertical: (lineHeight - font.fontSize * FONT_LINE_HEIGHT_RATIO) / 2,

@@ -6,6 +6,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { fontFamilies, MAX_FONT_SCALE } from '../styles/tokens';
 import { createThemedStyles, useTheme } from '../styles/useTheme';
@@ -24,6 +25,7 @@ export function AppTextInput({
   ...inputProps
 }: AppTextInputProps): ReactElement {
   const styles = useStyles();
+  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const isInSheet = useContext(SheetContext) !== null;
   const Input = (
@@ -34,6 +36,8 @@ export function AppTextInput({
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.textPrimary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      // The button above iOS's number pads, which have no return key.
+      inputAccessoryViewButtonLabel={t('common.done')}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[styles.input, style]}
@@ -47,6 +51,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: 0,
     fontFamily: fontFamilies.medium,
     fontSize: 16,
+    includeFontPadding: false,
     color: colors.textPrimary,
   },
 }));

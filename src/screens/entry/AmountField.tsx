@@ -16,7 +16,7 @@ import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
-import { fontFamilies, spacing } from '../../styles/tokens';
+import { durationsMs, fontFamilies, spacing } from '../../styles/tokens';
 import type { UpdateEntryValues } from './useEntryForm';
 
 export interface AmountFieldProps {
@@ -77,7 +77,8 @@ export function AmountField({
   async function changeCurrency(): Promise<void> {
     onChange({ currency: (await pickCurrency(currency)) ?? currency });
     if (amountText === '') {
-      inputRef.current?.focus();
+      // If the picker's keyboard never hides, Android reports no new height for this sheet to rise by.
+      setTimeout(() => inputRef.current?.focus(), durationsMs.medium);
     }
   }
 
@@ -165,9 +166,9 @@ const styles = StyleSheet.create({
   // The input draws a typed digit before the layout follows, and would scroll sideways without spare width.
   inputFrame: {
     flexShrink: 1,
-    paddingRight: REGULAR_SIZE.maxFontSize,
     marginRight: CARET_WIDTH - REGULAR_SIZE.maxFontSize,
   },
-  sizingText: { opacity: 0 },
+  // The padding is not the frame's, which Yoga would leave out of the input's 100%.
+  sizingText: { paddingRight: REGULAR_SIZE.maxFontSize, opacity: 0 },
   input: { position: 'absolute', inset: 0, width: '100%' },
 });

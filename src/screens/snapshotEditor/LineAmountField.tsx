@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -58,6 +58,9 @@ export function LineAmountField({
     getNextHoldingId(draft, holdingId),
   );
   const inputRef = useRef<TextInputHandle>(null);
+  const [isInitiallyFocused] = useState(() =>
+    fieldFocus.isFocusPending(holdingId),
+  );
   const isMasked = areAmountsHidden && !isFocused && !isEdited;
 
   useEffect(() => {
@@ -77,7 +80,8 @@ export function LineAmountField({
       onLayout={fieldSize.onLayout}
       style={[
         styles.field,
-        { flexBasis: Math.max(MIN_WIDTH, textSize.width + FRAME_WIDTH) },
+        // Not `flexBasis`, whose changes the native renderer ignores.
+        { width: Math.max(MIN_WIDTH, textSize.width + FRAME_WIDTH) },
       ]}
     >
       {/* An input cannot fit itself to its text, so its width and font size come from this invisible copy. */}
@@ -100,7 +104,10 @@ export function LineAmountField({
         // Android's `decimal-pad` drops a typed or pasted minus sign. On iOS the two types are the same keypad.
         keyboardType="numeric"
         autoComplete="off"
-        selectTextOnFocus
+        // Android runs a `focus()` from the mounting frame before it attaches the view, and shows no keyboard.
+        autoFocus={isInitiallyFocused}
+        // While this is set, Android also selects everything when typing widens the field.
+        selectTextOnFocus={!isFocused}
         returnKeyType={nextHoldingId ? 'next' : 'done'}
         inputAccessoryViewButtonLabel={t(
           nextHoldingId ? 'snapshots.editor.next' : 'common.done',
@@ -118,14 +125,12 @@ export function LineAmountField({
           dispatch(draftActions.normalizeLineAmount(holdingId));
         }}
         frameStyle={styles.frame}
-        style={
-          isMasked
-            ? styles.maskedInput
-            : [
-                styles.input,
-                { fontSize: typography.emphasis.fontSize * textScale },
-              ]
-        }
+        // The font is the same under the mask, because iOS drops the selection when it changes.
+        style={[
+          styles.input,
+          { fontSize: typography.emphasis.fontSize * textScale },
+          isMasked && styles.maskedInput,
+        ]}
         leading={
           <Touchable
             aria-label={t('snapshots.line.currency', { name, currency })}

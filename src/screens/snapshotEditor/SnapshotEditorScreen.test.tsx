@@ -70,3 +70,18 @@ test('the snapshot can be saved while the keyboard is open', async () => {
 
   expect(await screen.findByText('Snapshot saved')).toBeOnTheScreen();
 });
+
+test('only the first amount takes the focus as it mounts', () => {
+  expect(
+    screen.getAllByLabelText(/^Amount for/).map(field => field.props.autoFocus),
+  ).toEqual([true, false]);
+});
+
+test('a focused amount is not selected again when its layout changes', async () => {
+  const field = screen.getByLabelText('Amount for Rainy day');
+  expect(field).toHaveProp('selectTextOnFocus', true);
+
+  await fireEvent(field, 'focus');
+
+  expect(field).toHaveProp('selectTextOnFocus', false);
+});

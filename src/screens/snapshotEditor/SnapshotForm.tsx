@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,22 +39,18 @@ export function SnapshotForm({ title }: SnapshotFormProps): ReactElement {
   );
   const liveRates = useRates(currencies, date);
   const footerSize = useLayoutSize();
-  const [fieldFocus] = useState(createFieldFocus);
-  const actions = useEditorActions(fieldFocus);
-
-  useEffect(() => {
+  const [fieldFocus] = useState(() => {
     const draft = store.getState();
     const [firstLine] = listActiveLines(draft);
     // Focusing an amount shows it, so a hidden one waits for a tap.
-    if (
+    const shouldFocus =
       firstLine &&
       !draft.savedSnapshot &&
       !draft.conflictingSnapshotId &&
-      !areAmountsHidden
-    ) {
-      fieldFocus.focusAmount(firstLine.holdingId);
-    }
-  }, [areAmountsHidden, fieldFocus, store]);
+      !areAmountsHidden;
+    return createFieldFocus(shouldFocus ? firstLine.holdingId : null);
+  });
+  const actions = useEditorActions(fieldFocus);
 
   return (
     <>

@@ -15,6 +15,7 @@ export interface FieldFocus {
   registerInput(holdingId: string, input: TextInputHandle | null): void;
   /** Focuses an amount now, or as soon as its input is registered. */
   focusAmount(holdingId: string): void;
+  isFocusPending(holdingId: string): boolean;
   setFocusedRow(row: ViewHandle | null): void;
   clearFocusedRow(row: ViewHandle | null): void;
   scrollToFocusedRow(): void;
@@ -30,12 +31,13 @@ export function getScrollOffset(
   return Math.max(0, Math.min(row.top, Math.max(minOffset, viewport.offset)));
 }
 
-export function createFieldFocus(): FieldFocus {
+/** The amount of `initialHoldingId` takes the focus when its input mounts. */
+export function createFieldFocus(initialHoldingId: string | null): FieldFocus {
   const scrollViewRef = createRef<ComponentRef<typeof ScrollView>>();
   const contentRef = createRef<ViewHandle>();
   const inputs = new Map<string, TextInputHandle | null>();
   const viewport = { offset: 0, height: 0 };
-  let pendingHoldingId: string | null = null;
+  let pendingHoldingId = initialHoldingId;
   let focusedRow: ViewHandle | null = null;
 
   function scrollToFocusedRow(): void {
@@ -65,6 +67,7 @@ export function createFieldFocus(): FieldFocus {
     contentRef,
     focusAmount,
     scrollToFocusedRow,
+    isFocusPending: holdingId => holdingId === pendingHoldingId,
     handleScroll(offsetY) {
       viewport.offset = offsetY;
     },
