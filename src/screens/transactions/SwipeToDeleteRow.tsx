@@ -60,10 +60,16 @@ export const SwipeToDeleteRow = memo(function SwipeToDeleteRowView({
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipingRef = useRef(false);
+  const wasSwipedOpenRef = useRef(false);
 
   // The list recycles a deleted row, still swiped open, for another transaction.
   useLayoutEffect(() => {
-    swipeableRef.current?.reset();
+    if (wasSwipedOpenRef.current) {
+      swipeableRef.current?.reset();
+      // `reset` leaves the open row's tap gesture enabled, which would cancel every press.
+      swipeableRef.current?.close();
+    }
+    wasSwipedOpenRef.current = false;
     isSwipingRef.current = false;
   }, [transaction.id]);
 
@@ -93,7 +99,10 @@ export const SwipeToDeleteRow = memo(function SwipeToDeleteRowView({
       onSwipeableClose={() => {
         isSwipingRef.current = false;
       }}
-      onSwipeableWillOpen={deleteRow}
+      onSwipeableWillOpen={() => {
+        wasSwipedOpenRef.current = true;
+        deleteRow();
+      }}
       childrenContainerStyle={styles.row}
     >
       <TransactionRow
