@@ -4,7 +4,7 @@ import DateTimePicker, {
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { AppState, Platform } from 'react-native';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import { fromLocalDate, toLocalDate } from '../../domain/calendarDate';
 import type { DatePickerProps, DatePickerService } from '../datePicker';
 
@@ -41,6 +41,7 @@ function InlineDatePicker(props: DatePickerProps): ReactElement {
       {...toPickerOptions(props)}
       display="inline"
       locale={props.language}
+      style={styles.inlinePicker}
     />
   );
 }
@@ -80,3 +81,8 @@ export function createDatePickerService(): DatePickerService {
     ? { presentation: 'dialog', Picker: DialogDatePicker }
     : { presentation: 'inline', Picker: InlineDatePicker };
 }
+
+const styles = StyleSheet.create({
+  // The calendar has a fixed width of its own.
+  inlinePicker: { alignSelf: 'center' },
+});
