@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -12,7 +12,7 @@ import { radii, sizes, spacing } from '../styles/tokens';
 import { useTheme } from '../styles/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { IsBehindOverlayContext } from './overlays/OverlayHost';
+import { useIsBehindOverlay } from './overlays/OverlayHost';
 import { Touchable } from './Touchable';
 
 export type ButtonVariant =
@@ -53,7 +53,7 @@ export function Button({
   const { runAction, isRunning } = useExclusiveAction(onPress);
   const { background, foreground } = VARIANT_COLORS[variant];
   // Behind its own dialog, the action is waiting for the user, not working.
-  const isBehindOverlay = useContext(IsBehindOverlayContext);
+  const isBehindOverlay = useIsBehindOverlay();
   const showsProgress = isBusy || (isRunning && !isBehindOverlay);
   return (
     <Touchable

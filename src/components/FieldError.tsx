@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { useAnnouncer } from '../hooks/useAnnouncer';
+import type { ReactElement } from 'react';
+import { useAnnouncement } from '../hooks/useAnnouncer';
 import { AppText, type AppTextProps } from './AppText';
 
 export interface FieldErrorProps extends Pick<AppTextProps, 'align'> {
@@ -7,8 +7,7 @@ export interface FieldErrorProps extends Pick<AppTextProps, 'align'> {
 }
 
 export function FieldError({ message, align }: FieldErrorProps): ReactElement {
-  const announceMessage = useAnnouncer();
-  useEffect(() => announceMessage(message), [announceMessage, message]);
+  useAnnouncement(message);
   return (
     <AppText
       role="alert"

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useTheme } from '../styles/useTheme';
+import { useIsBehindOverlay } from './overlays/OverlayHost';
 
 export interface ScreenProps {
   background?: 'background' | 'surface';
@@ -16,10 +17,11 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
+  const isBehindOverlay = useIsBehindOverlay();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={avoidsKeyboard}
+      enabled={avoidsKeyboard && !isBehindOverlay}
       style={[styles.screen, { backgroundColor: colors[background] }]}
     >
       {children}

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useIsCovered } from './useIsCovered';
 
@@ -15,4 +15,10 @@ export function useAnnouncer(): (message: string) => void {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, []);
+}
+
+/** Has the screen reader speak `message` on mount, and whenever it changes. */
+export function useAnnouncement(message: string): void {
+  const announceMessage = useAnnouncer();
+  useEffect(() => announceMessage(message), [announceMessage, message]);
 }

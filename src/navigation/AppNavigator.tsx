@@ -1,11 +1,6 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useIsFocused,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { OverlayHost } from '../components/overlays/OverlayHost';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { CategoryDetailScreen } from '../screens/categories/CategoryDetailScreen';
@@ -21,13 +16,10 @@ import { useAppSelector } from '../store/hooks';
 import { selectSettings } from '../store/settingsSlice';
 import { useTheme } from '../styles/useTheme';
 import type { RootStackParamList } from './routes';
+import { ScreenOverlayHost } from './ScreenOverlayHost';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
-
-function ScreenOverlayHost({ children }: PropsWithChildren): ReactElement {
-  return <OverlayHost isFocused={useIsFocused()}>{children}</OverlayHost>;
-}
 
 function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
   return <ScreenOverlayHost>{children}</ScreenOverlayHost>;
@@ -68,6 +60,8 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen
               name="CategoryDetail"
               component={CategoryDetailScreen}
+              // Since iOS 26 a swipe anywhere goes back, which competes with dragging on the chart.
+              options={{ fullScreenGestureEnabled: false }}
             />
             <Stack.Screen
               name="Paywall"

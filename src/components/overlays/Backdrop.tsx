@@ -1,13 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { durationsMs } from '../../styles/tokens';
 import { useTheme } from '../../styles/useTheme';
-import { useOverlayState } from './OverlayHost';
+import { useOverlayProgress } from './useOverlayProgress';
 
 export interface BackdropProps {
   onPress(): void;
@@ -15,14 +11,8 @@ export interface BackdropProps {
 
 export function Backdrop({ onPress }: BackdropProps): ReactElement {
   const { colors } = useTheme();
-  const { isClosing } = useOverlayState();
-  const opacity = useSharedValue(0);
-  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => {
-    opacity.set(
-      withTiming(isClosing ? 0 : 1, { duration: durationsMs.medium }),
-    );
-  }, [isClosing, opacity]);
+  const progress = useOverlayProgress(durationsMs.medium);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
     <Animated.View
       aria-hidden

@@ -1,17 +1,15 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncer';
 import { useBackButton } from '../../hooks/useBackButton';
 import { durationsMs, radii, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../styles/useTheme';
 import { AppText } from '../AppText';
 import { Backdrop } from './Backdrop';
 import { useOverlayState } from './OverlayHost';
+import { useOverlayProgress } from './useOverlayProgress';
 
 export interface DialogProps {
   title: string;
@@ -35,8 +33,8 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isTop, isClosing, close } = useOverlayState();
-  const progress = useSharedValue(0);
+  const { isTop, close } = useOverlayState();
+  const progress = useOverlayProgress(durationsMs.short);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scale: 0.96 + 0.04 * progress.get() }],
@@ -49,11 +47,7 @@ export function Dialog({
   }
 
   useBackButton(dismissDialog, isTop);
-  useEffect(() => {
-    progress.set(
-      withTiming(isClosing ? 0 : 1, { duration: durationsMs.short }),
-    );
-  }, [isClosing, progress]);
+  useAnnouncement(title);
 
   return (
     <View

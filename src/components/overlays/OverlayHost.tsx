@@ -2,11 +2,13 @@ import { nanoid } from '@reduxjs/toolkit';
 import {
   createContext,
   useCallback,
+  useContext,
+  useEffect,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { durationsMs } from '../../styles/tokens';
 
@@ -33,11 +35,54 @@ export interface OverlayHostProps {
   children: ReactNode;
 }
 
-/** Whether a sheet or dialog is open above this component. */
-export const IsBehindOverlayContext = createContext(false);
+interface LayerProps extends Pick<ViewProps, 'style' | 'children'> {
+  isBehindOverlay: boolean;
+}
 
+interface OverlayLayerProps extends Omit<LayerProps, 'style'> {
+  isClosing: boolean;
+}
+
+const IsBehindOverlayContext = createContext(false);
 const ShowOverlayContext = createContext<ShowOverlay | null>(null);
 const OverlayStateContext = createContext<OverlayState | null>(null);
+
+function Layer({ isBehindOverlay, style, children }: LayerProps): ReactElement {
+  return (
+    <View
+      aria-hidden={isBehindOverlay}
+      collapsable={false}
+      // A tap that lands while the overlay is still rendering would open it a second time.
+      onStartShouldSetResponderCapture={() => isBehindOverlay}
+      style={style}
+    >
+      <IsBehindOverlayContext value={isBehindOverlay}>
+        {children}
+      </IsBehindOverlayContext>
+    </View>
+  );
+}
+
+/** Absorbs taps while it animates, so that the second tap of a double tap reaches no backdrop, button or screen. */
+function OverlayLayer({
+  isClosing,
+  ...layerProps
+}: OverlayLayerProps): ReactElement {
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), durationsMs.medium);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Layer
+      {...layerProps}
+      style={[
+        styles.overlay,
+        (isOpening || isClosing) && styles.animatingOverlay,
+      ]}
+    />
+  );
+}
 
 /**
  * Stacks sheets and dialogs over one screen. They are ordinary views, not native modals, so the lock covers them,
@@ -80,30 +125,21 @@ export function OverlayHost({
   const topEntry = entries.filter(entry => !entry.isClosing).at(-1);
   return (
     <ShowOverlayContext value={showOverlay}>
-      <View
-        aria-hidden={topEntry !== undefined}
-        collapsable={false}
-        style={styles.content}
-      >
-        <IsBehindOverlayContext value={topEntry !== undefined}>
-          {children}
-        </IsBehindOverlayContext>
-      </View>
+      <Layer isBehindOverlay={topEntry !== undefined} style={styles.content}>
+        {children}
+      </Layer>
       {entries.map(entry => (
-        <View
+        <OverlayLayer
           key={entry.id}
-          aria-hidden={entry !== topEntry}
-          collapsable={false}
-          style={[styles.layer, entry.isClosing && styles.closingLayer]}
+          isBehindOverlay={entry !== topEntry}
+          isClosing={entry.isClosing}
         >
           <OverlayStateContext
             value={{ ...entry, isTop: isFocused && entry === topEntry }}
           >
-            <IsBehindOverlayContext value={entry !== topEntry}>
-              {entry.element}
-            </IsBehindOverlayContext>
+            {entry.element}
           </OverlayStateContext>
-        </View>
+        </OverlayLayer>
       ))}
     </ShowOverlayContext>
   );
@@ -117,9 +153,13 @@ export function useOverlayState(): OverlayState {
   return useRequiredContext(OverlayStateContext, 'an overlay');
 }
 
+/** Whether a sheet or dialog is open above this component. */
+export function useIsBehindOverlay(): boolean {
+  return useContext(IsBehindOverlayContext);
+}
+
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  // A closing overlay absorbs taps, so the second tap of a double tap reaches neither its button nor the screen.
-  closingLayer: { pointerEvents: 'box-only' },
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  animatingOverlay: { pointerEvents: 'box-only' },
 });

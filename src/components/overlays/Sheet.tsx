@@ -7,7 +7,6 @@ import {
   useEffect,
   useMemo,
   useRef,
-  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -18,8 +17,8 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncer';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { durationsMs, radii, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../styles/useTheme';
 import { AppText } from '../AppText';
@@ -27,6 +26,7 @@ import { IconButton } from '../IconButton';
 import { Backdrop } from './Backdrop';
 import { useOverlayState } from './OverlayHost';
 import { useDialogs } from './useDialogs';
+import { useSheetHeight } from './useSheetHeight';
 
 export interface SheetProps {
   title: string;
@@ -68,12 +68,10 @@ export function Sheet({
 
   const topInset = useSafeAreaInsets().top + spacing.xs;
   const maxHeight = useSafeAreaFrame().height - topInset;
-  const headerSize = useLayoutSize();
-  const [bodyHeight, setBodyHeight] = useState(1);
-  const height = isFullHeight
-    ? maxHeight
-    : Math.min(maxHeight, Math.ceil(headerSize.height + bodyHeight));
-  const snapPoints = useMemo(() => [height], [height]);
+  const { height, contentRef, onHeaderLayout, setBodyHeight } =
+    useSheetHeight();
+  const snapPoint = isFullHeight ? maxHeight : Math.min(maxHeight, height);
+  const snapPoints = useMemo(() => [snapPoint], [snapPoint]);
 
   async function dismissSheet(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) {
@@ -82,6 +80,7 @@ export function Sheet({
   }
 
   useBackButton(dismissSheet, isTop);
+  useAnnouncement(title);
   useEffect(() => {
     if (isClosing) {
       sheetRef.current?.forceClose();
@@ -97,7 +96,7 @@ export function Sheet({
         topInset={topInset}
         enableDynamicSizing={false}
         enablePanDownToClose={!isDirty}
-        enableBlurKeyboardOnGesture
+        // Do not add `enableBlurKeyboardOnGesture`: a keyboard that hides during a scroll is never followed by a restore.
         keyboardBlurBehavior="restore"
         animationConfigs={ANIMATION}
         backgroundComponent={SheetBackground}
@@ -108,13 +107,14 @@ export function Sheet({
         onClose={isClosing ? undefined : close}
       >
         <View
+          ref={contentRef}
           role="dialog"
           aria-modal
           aria-label={title}
           onAccessibilityEscape={dismissSheet}
           style={styles.content}
         >
-          <View onLayout={headerSize.onLayout} style={styles.header}>
+          <View onLayout={onHeaderLayout} style={styles.header}>
             <View style={styles.handle} />
             <View style={styles.titleRow}>
               <View style={styles.title}>

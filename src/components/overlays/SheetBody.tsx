@@ -49,6 +49,7 @@ export function SheetBody({
       <BottomSheetScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
       >
         <View
           onLayout={contentSize.onLayout}
@@ -68,6 +69,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
+  // Android clears the focus inside a view that shrinks to a height of 0.
+  scrollView: { minHeight: 1 },
   content: {
     gap: spacing.md,
     paddingVertical: spacing.xxs,
