@@ -6,11 +6,12 @@ import { createStore } from './createStore';
 import { selectSettings, updateSettings } from './settingsSlice';
 
 let fileSystem;
+let settingsStorage;
 let store;
 
 beforeEach(async () => {
   const context = await createTestContext();
-  ({ fileSystem } = context.services);
+  ({ fileSystem, settingsStorage } = context.services);
   store = createStore(context, { settings: context.settings });
 });
 
@@ -36,6 +37,17 @@ test.each([
 test('a restore switches the running app to the currency of the backup', async () => {
   await store.dispatch(updateSettings({ displayCurrency: 'GBP' }));
   const backup = await parseBackup(readVersion1File('backup.jsonl'));
+
+  await store.dispatch(restoreLedger({ backup }));
+
+  expect(selectSettings(store.getState()).displayCurrency).toBe('EUR');
+});
+
+test('a restore switches the currency even when the settings cannot be read', async () => {
+  await store.dispatch(updateSettings({ displayCurrency: 'GBP' }));
+  const backup = await parseBackup(readVersion1File('backup.jsonl'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  settingsStorage.getItem = () => Promise.reject(new Error('EIO'));
 
   await store.dispatch(restoreLedger({ backup }));
 

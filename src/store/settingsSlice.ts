@@ -40,12 +40,9 @@ export const { selectSettings } = settingsSlice.selectors;
 const { mergeSettings } = settingsSlice.actions;
 
 /** Drops the cached amounts in the same tick, so that none is shown under another currency's symbol. */
-function resetLedgerState(
-  dispatch: Dispatch,
-  settings: Partial<Settings>,
-): void {
+function resetLedgerState(dispatch: Dispatch, displayCurrency: string): void {
   dispatch(baseApi.util.resetApiState());
-  dispatch(mergeSettings(settings));
+  dispatch(mergeSettings({ displayCurrency }));
 }
 
 /**
@@ -65,7 +62,7 @@ export const updateSettings = createAppThunk<void, Partial<Settings>>(
           currency: displayCurrency,
           onProgress: progress => dispatch(setConversionProgress(progress)),
         });
-        resetLedgerState(dispatch, { displayCurrency });
+        resetLedgerState(dispatch, displayCurrency);
       } finally {
         dispatch(setConversionProgress(null));
       }
@@ -87,9 +84,14 @@ export const updateSettings = createAppThunk<void, Partial<Settings>>(
 export const reloadLedger = createAppThunk<void>(
   'settings/reloadLedger',
   async (_, { dispatch, extra: context }) => {
-    resetLedgerState(dispatch, {
-      ...(await loadSettings(context.services)),
-      displayCurrency: await getDisplayCurrency(context),
-    });
+    // The currency comes first, so that a failed read of the settings cannot leave the replaced records on screen.
+    const displayCurrency = await getDisplayCurrency(context);
+    resetLedgerState(dispatch, displayCurrency);
+    dispatch(
+      mergeSettings({
+        ...(await loadSettings(context.services)),
+        displayCurrency,
+      }),
+    );
   },
 );
