@@ -6,13 +6,14 @@ import {
 } from '../database/transactionRepository';
 import type { CategoryKind } from '../domain/category';
 import { splitIntoBatches } from '../domain/collections';
+import { editFutureOccurrences } from '../domain/futureOccurrences';
 import { LedgerError, parseInput, requireRecord } from '../domain/ledgerError';
 import {
   buildTransactionRecords,
-  editFutureOccurrences,
   getScheduledDate,
   type TransactionRecords,
 } from '../domain/series';
+import type { EditScope } from '../domain/seriesEdit';
 import {
   getTemplate,
   transactionInputSchema,
@@ -39,7 +40,7 @@ export interface NewTransaction extends TransactionInput {
 export interface TransactionUpdate extends Omit<TransactionInput, 'source'> {
   id: string;
   /** For an occurrence of a series. `single`, the default, ignores `recurrence` and `recurrenceEnd`. */
-  scope?: 'single' | 'future';
+  scope?: EditScope;
 }
 
 function parseFields(
