@@ -1,5 +1,5 @@
 import { CURRENCY_CODES } from '../../src/domain/currency';
-import type { DeviceLocale } from '../../src/services/device';
+import type { DeviceLocale } from '../../src/domain/settings';
 
 export function getBrowserLocale(): DeviceLocale {
   const { language, region = 'US' } = new Intl.Locale(

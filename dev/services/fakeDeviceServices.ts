@@ -1,8 +1,8 @@
 import { version } from '../../package.json';
+import type { DeviceLocale } from '../../src/domain/settings';
 import type {
   BackButtonService,
   DeviceInfoService,
-  DeviceLocale,
   PrivacyScreenService,
   ScreenReaderService,
 } from '../../src/services/device';

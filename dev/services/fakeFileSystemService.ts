@@ -5,8 +5,6 @@ import type {
 } from '../../src/services/fileSystem';
 
 export interface FakeFileSystemService extends FileSystemService {
-  /** Sets the result of the document picker; `null` is a cancellation. */
-  setPickedFile(file: File | null): void;
   getCachedFiles(): SharedFile[];
 }
 
@@ -23,19 +21,15 @@ export function toPickedFile(file: File): PickedFile {
 }
 
 export function createFakeFileSystemService(): FakeFileSystemService {
-  let pickedFile: File | null = null;
   let cachedFiles: SharedFile[] = [];
   return {
     async shareFile(file) {
       cachedFiles.push(file);
       return 'shared';
     },
-    pickFile: async () => pickedFile && toPickedFile(pickedFile),
+    pickFile: async () => null,
     async clearCachedFiles() {
       cachedFiles = [];
-    },
-    setPickedFile(file) {
-      pickedFile = file;
     },
     getCachedFiles: () => cachedFiles,
   };

@@ -1,3 +1,7 @@
+import {
+  selectTransaction,
+  selectTransactions,
+} from '../../src/database/transactionRepository';
 import type { SnapshotLineInput } from '../../src/domain/snapshot';
 import type { OperationContext } from '../../src/operations/context';
 import { saveSnapshot } from '../../src/operations/snapshots';
@@ -5,7 +9,6 @@ import {
   addTransaction,
   type NewTransaction,
 } from '../../src/operations/transactions';
-import { selectTransactions } from '../../src/database/transactionRepository';
 
 export function buildExpense(
   fields: Partial<NewTransaction> = {},
@@ -55,6 +58,10 @@ export function addSnapshot(
   lines: Partial<SnapshotLineInput>[] = [{}],
 ) {
   return saveSnapshot(context, { date, lines: lines.map(buildLine) });
+}
+
+export function getTransaction({ database }: OperationContext, id: string) {
+  return database.read(connection => selectTransaction(connection, id));
 }
 
 /** Oldest first, upcoming ones included. */

@@ -12,7 +12,7 @@ export interface Balance {
   excludedCount: number;
 }
 
-export interface CategoryAllocation extends Balance {
+interface CategoryAllocation extends Balance {
   categoryId: string;
   /** The fraction of all assets, or of all liabilities. */
   share: number;

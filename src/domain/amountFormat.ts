@@ -9,10 +9,10 @@ import {
   type NumberFormat,
 } from './numberFormat';
 
-export type AmountPrecision = 'exact' | 'whole';
+type AmountPrecision = 'exact' | 'whole';
 
 /** `always` also marks a positive value. Zero never has a sign. */
-export type SignDisplay = 'negative' | 'always';
+type SignDisplay = 'negative' | 'always';
 
 export interface AmountFormatOptions {
   precision?: AmountPrecision;

@@ -1,10 +1,5 @@
 import { getCurrencyExponent } from './currency';
-import {
-  parseAmount,
-  toDecimalText,
-  type AmountError,
-  type AmountResult,
-} from './money';
+import { parseAmount, toDecimalText, type AmountResult } from './money';
 import {
   formatDecimal,
   MINUS_SIGN,
@@ -12,8 +7,6 @@ import {
   type NumberFormat,
 } from './numberFormat';
 import { parseNumber } from './numberText';
-
-export type { AmountError, AmountResult };
 
 interface TextEdit {
   prefix: string;

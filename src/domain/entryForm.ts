@@ -1,9 +1,6 @@
-import {
-  formatAmountInput,
-  parsePositiveAmountInput,
-  type AmountError,
-} from './amountInput';
+import { formatAmountInput, parsePositiveAmountInput } from './amountInput';
 import { getEarlierDate, type CalendarDate } from './calendarDate';
+import type { AmountError } from './money';
 import type { NumberFormat } from './numberFormat';
 import { listOccurrenceDates } from './recurrence';
 import { classifySeriesEdit, type Schedule } from './seriesEdit';

@@ -4,8 +4,6 @@ import { LedgerError } from './ledgerError';
 import type { NumberFormat } from './numberFormat';
 import { parseNumber } from './numberText';
 
-export type { NumberFormat };
-
 export const MAX_AMOUNT_DIGITS = 12;
 
 export type AmountError =

@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { currencyCodeSchema, isCurrencyCode } from './currency';
-import { isLanguage, LANGUAGES, type Language } from './language';
+import { isLanguage, LANGUAGES } from './language';
 import { NUMBER_FORMATS, type NumberFormat } from './numberFormat';
-
-export { LANGUAGES, NUMBER_FORMATS };
-export type { Language, NumberFormat };
 
 export const DATE_FORMATS = ['DMY', 'MDY', 'YMD'] as const;
 
@@ -24,9 +21,12 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-interface Locale {
+export interface DeviceLocale {
+  /** ISO 639-1 codes in the user's order of preference. */
   languageCodes: string[];
+  /** ISO 3166-1 alpha-2 code. */
   countryCode: string;
+  /** ISO 4217 codes in the user's order of preference. */
   currencies: string[];
   decimalSeparator: string;
   groupingSeparator: string;
@@ -59,21 +59,21 @@ const YEAR_FIRST_COUNTRIES = [
 function getDefaultNumberFormat({
   decimalSeparator,
   groupingSeparator,
-}: Locale): NumberFormat {
+}: DeviceLocale): NumberFormat {
   if (decimalSeparator !== ',') {
     return '1,234.56';
   }
   return groupingSeparator === '.' ? '1.234,56' : '1 234,56';
 }
 
-function getDefaultDateFormat({ countryCode }: Locale): DateFormat {
+function getDefaultDateFormat({ countryCode }: DeviceLocale): DateFormat {
   if (MONTH_FIRST_COUNTRIES.includes(countryCode)) {
     return 'MDY';
   }
   return YEAR_FIRST_COUNTRIES.includes(countryCode) ? 'YMD' : 'DMY';
 }
 
-export function getDefaultSettings(locale: Locale): Settings {
+export function getDefaultSettings(locale: DeviceLocale): Settings {
   return {
     displayCurrency: locale.currencies.find(isCurrencyCode) ?? 'USD',
     numberFormat: getDefaultNumberFormat(locale),

@@ -1,9 +1,5 @@
-import {
-  formatAmountInput,
-  parseAmountInput,
-  type AmountResult,
-} from './amountInput';
-import { parseAmount, tryConvertAmount } from './money';
+import { formatAmountInput, parseAmountInput } from './amountInput';
+import { parseAmount, tryConvertAmount, type AmountResult } from './money';
 import { MINUS_SIGN, type NumberFormat } from './numberFormat';
 import type { BalanceKind } from './snapshot';
 

@@ -16,7 +16,7 @@ export type TransactionType = (typeof TRANSACTION_TYPES)[number];
 
 export const TRANSACTION_SOURCES = ['manual', 'text', 'voice'] as const;
 
-export type TransactionSource = (typeof TRANSACTION_SOURCES)[number];
+type TransactionSource = (typeof TRANSACTION_SOURCES)[number];
 
 /** The fields that a series gives to each of its occurrences. */
 export interface TransactionTemplate {

@@ -3,6 +3,7 @@ import {
   addExpense,
   addSnapshot,
   buildExpense,
+  getTransaction,
 } from '../../dev/testing/ledgerBuilders';
 import {
   changeDisplayCurrency,
@@ -11,7 +12,7 @@ import {
 } from './displayCurrency';
 import { saveSettings } from './settings';
 import { startApp } from './startApp';
-import { getExclusions, getTransaction } from './transactionQueries';
+import { getExclusions } from './transactionQueries';
 import { addTransactions } from './transactions';
 
 let context;

@@ -3,6 +3,7 @@ import {
   addExpense,
   addSnapshot,
   buildExpense,
+  getTransaction,
 } from '../../dev/testing/ledgerBuilders';
 import { getCurrentNetWorth } from './netWorth';
 import { yieldToEventLoop } from './progress';
@@ -12,7 +13,7 @@ import {
   resolvePendingRates,
   saveManualRate,
 } from './rates';
-import { getTransaction, getTransactionTotals } from './transactionQueries';
+import { getTransactionTotals } from './transactionQueries';
 import { updateTransaction } from './transactions';
 
 const HOUR_MS = 3_600_000;

@@ -1,8 +1,5 @@
 import { selectExcludedLineGroups } from '../database/snapshotLineRepository';
-import {
-  selectTransaction,
-  selectTransactions,
-} from '../database/transactionRepository';
+import { selectTransactions } from '../database/transactionRepository';
 import {
   selectCashFlowTotals,
   selectCategoryCashFlows,
@@ -62,13 +59,6 @@ function limitToToday(
     startDate: filter.startDate ?? MIN_DATE,
     endDate: getEarlierDate(filter.endDate ?? today, today),
   };
-}
-
-export function getTransaction(
-  { database }: OperationContext,
-  id: string,
-): Promise<Transaction | null> {
-  return database.read(connection => selectTransaction(connection, id));
 }
 
 /** The matching transactions through today, newest first. */

@@ -2,13 +2,13 @@ import { createTestContext } from '../../dev/testing/createTestContext';
 import {
   addExpense,
   buildExpense,
+  getTransaction,
   listAllTransactions,
 } from '../../dev/testing/ledgerBuilders';
 import { getCurrentDate } from './context';
 import { createId } from './createId';
 import { changeDisplayCurrency } from './displayCurrency';
 import { BATCH_SIZE } from './progress';
-import { getTransaction } from './transactionQueries';
 import {
   addTransactions,
   deleteTransaction,

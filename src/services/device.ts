@@ -1,3 +1,5 @@
+import type { DeviceLocale } from '../domain/settings';
+
 export type Unsubscribe = () => void;
 
 export interface Clock {
@@ -24,17 +26,6 @@ export interface BackButtonService {
 
 export interface NetworkStatusService {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
-}
-
-export interface DeviceLocale {
-  /** ISO 639-1 codes in the user's order of preference. */
-  languageCodes: string[];
-  /** ISO 3166-1 alpha-2 code. */
-  countryCode: string;
-  /** ISO 4217 codes in the user's order of preference. */
-  currencies: string[];
-  decimalSeparator: string;
-  groupingSeparator: string;
 }
 
 export interface DeviceInfoService {

@@ -17,7 +17,7 @@ import { baseApi, CONVERSION_TAGS, createQueryFn } from './baseApi';
 import { createAppThunk } from './createAppThunk';
 import { reloadLedger, updateSettings } from './settingsSlice';
 
-export const backupApi = baseApi.injectEndpoints({
+const backupApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getTableCounts: build.query<TableCounts, void>({
       queryFn: createQueryFn(getTableCounts),

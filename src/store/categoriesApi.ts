@@ -14,7 +14,7 @@ import {
 } from '../operations/categories';
 import { baseApi, createQueryFn } from './baseApi';
 
-export const categoriesApi = baseApi.injectEndpoints({
+const categoriesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listCategories: build.query<Category[], void>({
       queryFn: createQueryFn(listCategories),

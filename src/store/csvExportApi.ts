@@ -7,7 +7,7 @@ import {
 import { baseApi, createQueryFn } from './baseApi';
 import { createAppThunk } from './createAppThunk';
 
-export const csvExportApi = baseApi.injectEndpoints({
+const csvExportApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getExportCounts: build.query<ExportCounts, void>({
       queryFn: createQueryFn(getExportCounts),

@@ -17,7 +17,7 @@ import {
 import { baseApi, createQueryFn } from './baseApi';
 import { createAppThunk } from './createAppThunk';
 
-export const csvImportApi = baseApi.injectEndpoints({
+const csvImportApi = baseApi.injectEndpoints({
   endpoints: build => ({
     importCsv: build.mutation<ImportResult, ImportRequest>({
       queryFn: createQueryFn(importCsv),

@@ -3,7 +3,7 @@ import type { NetWorth } from '../domain/netWorth';
 import { getNetWorthOnDate } from '../operations/netWorth';
 import { baseApi, createQueryFn } from './baseApi';
 
-export const netWorthApi = baseApi.injectEndpoints({
+const netWorthApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getNetWorthOnDate: build.query<NetWorth | null, CalendarDate>({
       queryFn: createQueryFn(getNetWorthOnDate),

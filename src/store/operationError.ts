@@ -1,7 +1,7 @@
 import { LedgerError, type LedgerErrorCode } from '../domain/ledgerError';
 import { ApiError, type ApiErrorCode } from '../services/api/apiError';
 
-export type OperationErrorCode = LedgerErrorCode | ApiErrorCode | 'unexpected';
+type OperationErrorCode = LedgerErrorCode | ApiErrorCode | 'unexpected';
 
 /** The serializable form of whatever an operation throws. */
 export interface OperationError {

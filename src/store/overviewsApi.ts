@@ -7,7 +7,7 @@ import {
 } from '../operations/overviews';
 import { baseApi, createQueryFn } from './baseApi';
 
-export const overviewsApi = baseApi.injectEndpoints({
+const overviewsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getDashboardOverview: build.query<DashboardOverview, void>({
       queryFn: createQueryFn(getDashboardOverview),

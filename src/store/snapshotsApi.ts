@@ -14,7 +14,7 @@ import {
 import { deleteSnapshot, saveSnapshot } from '../operations/snapshots';
 import { baseApi, createQueryFn } from './baseApi';
 
-export const snapshotsApi = baseApi.injectEndpoints({
+const snapshotsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listSnapshotYears: build.query<SnapshotYear[], void>({
       queryFn: createQueryFn(listSnapshotYears),

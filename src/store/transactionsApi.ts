@@ -10,7 +10,6 @@ import type {
 import type { OperationContext } from '../operations/context';
 import { stopSeries } from '../operations/series';
 import {
-  getTransaction,
   getTransactionPage,
   getTransactionTotals,
   listUpcomingTransactions,
@@ -60,10 +59,6 @@ export const transactionsApi = baseApi.injectEndpoints({
       queryFn: createQueryFn(listUpcomingTransactions),
       providesTags: ['Transaction'],
     }),
-    getTransaction: build.query<Transaction | null, string>({
-      queryFn: createQueryFn(getTransaction),
-      providesTags: ['Transaction'],
-    }),
     getTransactionTotals: build.query<CashFlowTotals, TransactionFilter>({
       queryFn: createQueryFn(getTransactionTotals),
       providesTags: ['Transaction'],
@@ -102,7 +97,6 @@ export const transactionsApi = baseApi.injectEndpoints({
 export const {
   useListTransactionsInfiniteQuery,
   useListUpcomingTransactionsQuery,
-  useGetTransactionQuery,
   useGetTransactionTotalsQuery,
   useAddTransactionMutation,
   useAddTransactionsMutation,

@@ -142,7 +142,7 @@ export const tableHeaderSchema = z.object({
   fields: z.array(z.string()),
 });
 
-export type TableHeader = z.infer<typeof tableHeaderSchema>;
+type TableHeader = z.infer<typeof tableHeaderSchema>;
 
 export interface Backup extends FileHeader {
   records: BackupRecords;

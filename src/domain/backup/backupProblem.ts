@@ -6,7 +6,7 @@ export type LineCause =
   | 'wrongCategoryKind'
   | 'wrongConversion';
 
-export type FileCause = 'notUtf8' | 'notBackup' | 'newerVersion' | 'incomplete';
+type FileCause = 'notUtf8' | 'notBackup' | 'newerVersion' | 'incomplete';
 
 /** Why a file cannot be restored. */
 export type BackupProblem =

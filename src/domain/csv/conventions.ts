@@ -13,7 +13,7 @@ export interface Conventions extends DateConventions {
   debitSign: 'negative' | 'positive' | 'either';
 }
 
-export type ConventionName = keyof Conventions;
+type ConventionName = keyof Conventions;
 
 export type ConventionValue = Conventions[ConventionName];
 
