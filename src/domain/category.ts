@@ -251,7 +251,7 @@ export function sortByUsage(
   );
 }
 
-const DEFAULT_ICONS: Record<CategoryKind, CategoryIcon> = {
+export const DEFAULT_CATEGORY_ICONS: Record<CategoryKind, CategoryIcon> = {
   asset: 'landmark',
   liability: 'hand-coins',
   income: 'coins',
@@ -268,5 +268,5 @@ export function suggestAppearance(
   const [color] = CATEGORY_COLORS.filter(
     candidate => candidate !== 'gray',
   ).sort((first, second) => countUses(first) - countUses(second));
-  return { icon: DEFAULT_ICONS[kind], color };
+  return { icon: DEFAULT_CATEGORY_ICONS[kind], color };
 }

@@ -12,7 +12,14 @@ const PROVISIONAL_RATE_LIFETIME_MS = 24 * 60 * 60 * 1000;
 const MAX_UNMARKED_RATE_AGE_DAYS = 7;
 
 /** `pending` counts at an earlier day's rate; `missing` has no rate and is left out of totals. */
-export type RateStatus = 'final' | 'provisional' | 'pending' | 'missing';
+export const RATE_STATUSES = [
+  'final',
+  'provisional',
+  'pending',
+  'missing',
+] as const;
+
+export type RateStatus = (typeof RATE_STATUSES)[number];
 
 /** A cached or entered rate, in units of `quote` per unit of `base`. */
 export interface FxRate {

@@ -10,6 +10,7 @@ import {
   listCurrenciesInUse,
   previewDisplayCurrency,
 } from './displayCurrency';
+import { resolvePendingRates } from './rates';
 import { saveSettings } from './settings';
 import { startApp } from './startApp';
 import { getExclusions } from './transactionQueries';
@@ -70,17 +71,43 @@ test('the preview changes no amount', async () => {
   expect(await getTransaction(context, expense.id)).toEqual(expense);
 });
 
-test('an amount too large to convert is left out, as the preview says', async () => {
-  api.setRate({ base: 'EUR', quote: 'IRR', rate: 1_500_000 });
-  await addExpense(context, { amountMinor: 99_999_999_999_900 });
-  await addExpense(context, { amountMinor: 100 });
-  const expected = { excludedCount: 1, tooLargeCount: 1 };
+describe('an amount too large to convert', () => {
+  beforeEach(async () => {
+    api.setRate({ base: 'EUR', quote: 'IRR', rate: 1_500_000 });
+    await addExpense(context, { amountMinor: 99_999_999_999_900 });
+    await addExpense(context, { amountMinor: 100 });
+  });
 
-  expect(await previewDisplayCurrency(context, 'IRR')).toMatchObject(expected);
-  await changeDisplayCurrency(context, { currency: 'IRR' });
-  expect(await getExclusions(context, { transactions: {} })).toMatchObject(
-    expected,
-  );
+  test('is counted by the preview', async () => {
+    expect(await previewDisplayCurrency(context, 'IRR')).toMatchObject({
+      excludedCount: 1,
+      tooLargeCount: 1,
+    });
+  });
+
+  test('is left out after the switch', async () => {
+    await switchCurrency('IRR');
+    expect(await getExclusions(context, { transactions: {} })).toMatchObject({
+      excludedCount: 1,
+      tooLargeCount: 1,
+    });
+  });
+});
+
+test('a rate into the previous currency that arrives after the switch is not applied', async () => {
+  api.setRate({ base: 'USD', quote: 'EUR', rate: 0.9 });
+  const { id } = await addExpense(context, { currency: 'USD' });
+  const resumeResponses = api.pauseResponses();
+  const resolution = resolvePendingRates(context);
+
+  await changeDisplayCurrency(context, { currency: 'GBP' });
+  resumeResponses();
+  await resolution;
+
+  expect(await getTransaction(context, id)).toMatchObject({
+    convertedMinor: null,
+    displayCurrency: 'GBP',
+  });
 });
 
 test('reports progress after each batch', async () => {

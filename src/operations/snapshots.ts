@@ -8,6 +8,7 @@ import {
   selectSnapshotIdByDate,
   upsertSnapshots,
 } from '../database/snapshotRepository';
+import { isBalanceKind } from '../domain/category';
 import { LedgerError, parseInput, requireRecord } from '../domain/ledgerError';
 import { requireSafeTotal } from '../domain/money';
 import {
@@ -32,7 +33,7 @@ async function validateLineCategories(
   const kinds = await loadCategoryKinds(connection);
   for (const { categoryId } of lines) {
     const kind = kinds.get(categoryId);
-    if (kind !== 'asset' && kind !== 'liability') {
+    if (!kind || !isBalanceKind(kind)) {
       throw new LedgerError(
         'invalidInput',
         `categoryId "${categoryId}" is not an asset or liability category`,

@@ -61,7 +61,13 @@ describe('paging 40 expenses of 1.00 on each of two days', () => {
     expect(days.flatMap(day => day.transactions)).toEqual(
       (await listAllTransactions(context)).reverse(),
     );
-    expect(lastPage.nextCursor).toBeNull();
+  });
+
+  test('the last page has no cursor', async () => {
+    const { nextCursor: cursor } = await getTransactionPage(context);
+    expect(await getTransactionPage(context, { cursor })).toMatchObject({
+      nextCursor: null,
+    });
   });
 });
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../calendarDate';
 import { CATEGORY_COLORS, CATEGORY_ICONS, CATEGORY_KINDS } from '../category';
 import { currencyCodeSchema } from '../currency';
-import { rateSchema } from '../exchangeRate';
+import { RATE_STATUSES, rateSchema } from '../exchangeRate';
 import { RECURRENCES } from '../recurrence';
 import { settingsSchema, type Settings } from '../settings';
 import { summarySchema } from '../summary';
@@ -45,7 +45,7 @@ const conversionShape = {
   convertedMinor: z.int().nullable(),
   rateUsed: rateSchema.nullable(),
   rateDate: z.iso.date().nullable(),
-  rateStatus: z.enum(['final', 'provisional', 'pending', 'missing']),
+  rateStatus: z.enum(RATE_STATUSES),
 };
 
 export const RECORD_SCHEMAS = {

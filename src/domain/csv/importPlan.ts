@@ -8,9 +8,8 @@ import {
 } from '../calendarDate';
 import {
   CATEGORY_COLORS,
+  DEFAULT_CATEGORY_ICONS,
   type Category,
-  type CategoryIcon,
-  type CategoryKind,
 } from '../category';
 import { groupBy, removeDuplicates } from '../collections';
 import type { CsvCategory } from './categoryMatcher';
@@ -42,13 +41,6 @@ export interface ImportPlan extends Comparison {
   problems: RowProblem[];
 }
 
-const NEW_CATEGORY_ICONS: Record<CategoryKind, CategoryIcon> = {
-  asset: 'coins',
-  liability: 'landmark',
-  income: 'coins',
-  expense: 'wallet',
-};
-
 /** The color depends only on the name, so that the preview shows the one that is saved. */
 export function getNewCategoryAppearance({
   kind,
@@ -56,7 +48,10 @@ export function getNewCategoryAppearance({
 }: CsvCategory): Pick<Category, 'icon' | 'color'> {
   const colorIndex =
     (name.charCodeAt(0) + name.length) % CATEGORY_COLORS.length;
-  return { icon: NEW_CATEGORY_ICONS[kind], color: CATEGORY_COLORS[colorIndex] };
+  return {
+    icon: DEFAULT_CATEGORY_ICONS[kind],
+    color: CATEGORY_COLORS[colorIndex],
+  };
 }
 
 /** Without entries, the range is empty. */
