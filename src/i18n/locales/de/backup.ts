@@ -56,7 +56,7 @@ export const backup: typeof english = {
     restore: 'Einspielen',
   },
   restored: {
-    title: 'Deine Daten sind wieder da',
+    title: 'Alles ist wieder da',
     message: 'Alles aus der Sicherung ist jetzt auf diesem Handy.',
     occurrences_one:
       '{{count, integer}} seitdem fällige Serienbuchung wurde ergänzt.',
