@@ -102,22 +102,35 @@ test('an archived category can be restored', async ({ app }) => {
   await expect(app.getText('Archived')).toBeHidden();
 });
 
-test('a preset follows the language until it is renamed', async ({ app }) => {
-  await app.selectTab('Income');
-  await app.pressButton(/^Salary/);
-  await app.getField('Name').fill('Wages');
-  await app.pressButton('Save');
-  await app.pressButton(/^Gifts/);
-  await app.selectOption('Blue');
-  await app.pressButton('Save');
-
+async function openGermanIncomeCategories(app) {
   await app.pressButton('Back');
   await app.pressButton(/^Language/);
   await app.selectOption('Deutsch');
   await app.pressButton('Kategorien');
   await app.selectTab('Einnahmen');
+}
+
+test('a renamed preset keeps its name in another language', async ({ app }) => {
+  await app.selectTab('Income');
+  await app.pressButton(/^Salary/);
+  await app.getField('Name').fill('Wages');
+  await app.pressButton('Save');
+
+  await openGermanIncomeCategories(app);
 
   await expect(app.getText('Wages')).toBeVisible();
+});
+
+test('a preset with a new color still follows the language', async ({
+  app,
+}) => {
+  await app.selectTab('Income');
+  await app.pressButton(/^Gifts/);
+  await app.selectOption('Blue');
+  await app.pressButton('Save');
+
+  await openGermanIncomeCategories(app);
+
   await expect(app.getText('Geschenke')).toBeVisible();
 });
 

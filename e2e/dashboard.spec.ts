@@ -11,7 +11,7 @@ test('an empty Dashboard offers both first steps and has no chart', async ({
   await expect(page.getByRole('slider')).toHaveCount(0);
 });
 
-test('transactions without a snapshot show the month and ask for a snapshot', async ({
+test('transactions without a snapshot show the month’s totals', async ({
   app,
   page,
 }) => {
@@ -22,6 +22,11 @@ test('transactions without a snapshot show the month and ask for a snapshot', as
     'Expenses€100.80',
     'Net+€2,299.20',
   ]);
+});
+
+test('transactions without a snapshot ask for one', async ({ app }) => {
+  await app.launch({ scenario: 'transactionsOnly' });
+
   await expect(app.getButton('Add your first snapshot')).toBeVisible();
 });
 
@@ -98,6 +103,11 @@ test('no change is stated while a rate is missing', async ({ app, page }) => {
   await app.launch({ scenario: 'incompleteTotals', network: 'offline' });
 
   await expect(page.getByTestId('range-change')).toHaveText('Incomplete');
+});
+
+test('a banner names what the totals leave out', async ({ app }) => {
+  await app.launch({ scenario: 'incompleteTotals', network: 'offline' });
+
   await expect(app.getText(/^2 entries in KRW are left out/)).toBeVisible();
 });
 

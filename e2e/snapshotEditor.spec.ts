@@ -250,7 +250,7 @@ test('a failed save keeps the input for another attempt', async ({ app }) => {
   await expect(app.getButton('Apr 1 €75.00 Before the move')).toBeVisible();
 });
 
-test('closing an edited snapshot asks before discarding it', async ({
+test('Keep editing returns to an edited snapshot with its input', async ({
   app,
 }) => {
   await openEditor(app, 'empty');
@@ -258,7 +258,14 @@ test('closing an edited snapshot asks before discarding it', async ({
 
   await app.pressButton('Close');
   await app.pressButton('Keep editing');
+
   await expect(app.getField('Amount for Cash')).toHaveValue('75.00');
+});
+
+test('Discard closes an edited snapshot without saving it', async ({ app }) => {
+  await openEditor(app, 'empty');
+  await addStarter(app, 'Cash', '75');
+
   await app.pressButton('Close');
   await app.pressButton('Discard');
 

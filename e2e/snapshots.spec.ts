@@ -63,12 +63,21 @@ test('the first snapshot has nothing to compare with', async ({ app }) => {
   await expect(app.getText('New')).toHaveCount(0);
 });
 
-test('new and removed balances are marked', async ({ app }) => {
+test('a balance that the previous snapshot lacks is marked new', async ({
+  app,
+}) => {
   await openList(app, 'extremeSnapshots');
 
   await app.pressButton(/^Sep 30/);
 
   await expect(app.getButton(/^Savings .* New$/)).toBeVisible();
+});
+
+test('a removed balance is listed with its last amount', async ({ app }) => {
+  await openList(app, 'extremeSnapshots');
+
+  await app.pressButton(/^Sep 30/);
+
   await expect(
     app.getButton('Cash Removed was €1,234,567,890.12'),
   ).toBeVisible();

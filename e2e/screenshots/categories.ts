@@ -32,6 +32,8 @@ test('category detail', async ({ app, t, captureScreen }) => {
   await openCategories(app, t);
   await app.pressButton(new RegExp(t('presets.asset-investments')));
   await captureScreen('category-detail');
+  await app.selectTab(t('dashboard.ranges.all.name'));
+  await captureScreen('category-detail-all');
   await app.pressButton(t('common.back'));
   await app.pressButton(/^Collectibles/);
   await captureScreen('category-detail-empty');
@@ -39,6 +41,24 @@ test('category detail', async ({ app, t, captureScreen }) => {
   await app.pressButton(t('categories.removal.open'));
   await app.pressButton(t('categories.removal.archive'));
   await captureScreen('category-detail-archived');
+});
+
+test('category detail of a liability', async ({ app, t, captureScreen }) => {
+  await app.launch({ scenario: 'demo' });
+  await app.pressButton(new RegExp(t('presets.liability-mortgages')));
+  await captureScreen('category-detail-liability');
+});
+
+test('category detail with a missing rate', async ({
+  app,
+  t,
+  captureScreen,
+}) => {
+  await app.launch({ scenario: 'twelveBalances', network: 'offline' });
+  await app.pressButton(new RegExp(t('presets.asset-savings')));
+  await captureScreen('category-detail-incomplete', { height: 1000 });
+  await app.pressButton(t('snapshots.enterRate'));
+  await captureScreen('category-detail-rate');
 });
 
 test('category detail with extreme content', async ({
@@ -61,5 +81,14 @@ for (const [state, database] of [
     await app.launch({ scenario: 'empty', database });
     await openCategories(app, t);
     await captureScreen(`categories-${state}`);
+  });
+
+  test(`category detail ${state}`, async ({ app, t, captureScreen }) => {
+    await app.launch({ scenario: 'distantSnapshots' });
+    const row = app.getButton(new RegExp(t('presets.asset-savings')));
+    await row.waitFor();
+    await app.setSwitches({ database });
+    await row.click();
+    await captureScreen(`category-detail-${state}`);
   });
 }

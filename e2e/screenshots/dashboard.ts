@@ -66,6 +66,12 @@ test('dashboard with extreme content', async ({
   await captureScreen('dashboard-extreme-sum');
 });
 
+test('dashboard with large text', async ({ app, page, captureScreen }) => {
+  await app.launch({ scenario: 'demo', fontScale: 1.3 });
+  await page.getByRole('slider').waitFor();
+  await captureScreen('dashboard-large-text', { height: 2100 });
+});
+
 test('dashboard while loading', async ({ app, captureScreen }) => {
   await app.launch({ scenario: 'empty', database: 'slowReads' });
   await captureScreen('dashboard-loading');

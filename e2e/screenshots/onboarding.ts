@@ -19,6 +19,13 @@ test('onboarding', async ({ app, t, captureScreen }) => {
   await captureScreen('dashboard-empty');
 });
 
+test('onboarding with large text', async ({ app, t, captureScreen }) => {
+  await app.launch({ fontScale: 1.3 });
+  await captureScreen('onboarding-welcome-large-text');
+  await app.pressButton(t('onboarding.welcome.start'));
+  await captureScreen('onboarding-formats-large-text');
+});
+
 test('the lock step when biometrics do not work', async ({
   app,
   t,

@@ -1,5 +1,17 @@
 import { test } from '../support/screenshotTest';
 
+/** Resolves with the dialog's confirm button once that is enabled. */
+async function openCurrencyDialog(app, t) {
+  await app.pressButton(t('settings.title'));
+  await app.pressButton(new RegExp(t('common.currency')));
+  await app.pickCurrency('CHF');
+  const confirmButton = app.getButton(
+    t('settings.currencyChange.confirm', { currency: 'CHF' }),
+  );
+  await confirmButton.click({ trial: true });
+  return confirmButton;
+}
+
 test('settings', async ({ app, t, captureScreen }) => {
   await app.launch({ scenario: 'demo', premium: true });
   await app.pressButton(t('settings.title'));
@@ -11,6 +23,26 @@ test('settings', async ({ app, t, captureScreen }) => {
   await captureScreen('about', { height: 1200 });
 });
 
+test('settings with large text', async ({ app, t, captureScreen }) => {
+  await app.launch({ scenario: 'empty', fontScale: 1.3 });
+  await app.pressButton(t('settings.title'));
+  await captureScreen('settings-large-text', { height: 1200 });
+});
+
+test('display currency change in progress', async ({
+  app,
+  page,
+  t,
+  captureScreen,
+}) => {
+  await app.launch({ scenario: 'snapshotEarlier' });
+  const confirmButton = await openCurrencyDialog(app, t);
+  await app.setSwitches({ database: 'slowReads' });
+  await confirmButton.click();
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen('settings-currency-progress');
+});
+
 for (const network of ['online', 'offline']) {
   test(`display currency change ${network}`, async ({
     app,
@@ -18,12 +50,7 @@ for (const network of ['online', 'offline']) {
     captureScreen,
   }) => {
     await app.launch({ scenario: 'demo', network });
-    await app.pressButton(t('settings.title'));
-    await app.pressButton(new RegExp(t('common.currency')));
-    await app.pickCurrency('CHF');
-    await app
-      .getButton(t('settings.currencyChange.confirm', { currency: 'CHF' }))
-      .click({ trial: true });
+    await openCurrencyDialog(app, t);
     await captureScreen(`settings-currency-${network}`);
   });
 }

@@ -66,6 +66,9 @@ test('first snapshot', async ({ app, t, captureScreen }) => {
   await captureScreen('snapshots-empty');
   await app.pressButton(t('snapshots.new'));
   await captureScreen('snapshot-editor-starters');
+  await app.pressButton(t('snapshots.editor.addLabel.asset'));
+  await captureScreen('snapshot-editor-category-picker');
+  await app.pressBack();
   const name = t('presets.asset-savings');
   await app.pressButton(t('snapshots.editor.addCategory', { name }));
   await getAmountField({ app, t }, name).fill('10000');

@@ -4,7 +4,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Equal from 'lucide-react-native/icons/equal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CashFlowTotals } from '../domain/cashFlow';
 import type { CategoryColor } from '../domain/category';
 import { useFormatter } from '../hooks/useFormatter';
@@ -56,8 +56,9 @@ export function CashFlowSummary({
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
   const { width, onLayout } = useLayoutSize();
+  const { fontScale } = useWindowDimensions();
   const isStacked =
-    (width > 0 && width < MIN_COLUMNS_WIDTH) ||
+    (width > 0 && width < MIN_COLUMNS_WIDTH * fontScale) ||
     formatAmount(Math.max(incomeMinor, expenseMinor)).length >
       MAX_COLUMN_AMOUNT_LENGTH;
   return (

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { useCompactDisplay } from '../hooks/useCompactDisplay';
 import { radii } from '../styles/tokens';
 import { createThemedStyles, useTheme } from '../styles/useTheme';
 import { IconBadge } from './IconBadge';
@@ -22,15 +23,20 @@ const RING_BADGES = [
   { color: 'amber', position: { right: 0, bottom: 4 } },
 ] as const;
 
+/** Keeps the button below the illustration on a small phone's screen. */
+const SHORT_DISPLAY_SCALE = 0.75;
+
 export function Illustration({
   icon,
   ringIcons = [],
 }: IllustrationProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const scale = useCompactDisplay().isShort ? SHORT_DISPLAY_SCALE : 1;
+  const size = { width: WIDTH * scale, height: HEIGHT * scale };
   return (
-    <View aria-hidden style={styles.illustration}>
-      <Svg width={WIDTH} height={HEIGHT} style={styles.ring}>
+    <View aria-hidden style={[styles.illustration, size]}>
+      <Svg {...size} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} style={styles.ring}>
         <Circle
           cx={WIDTH / 2}
           cy={HEIGHT / 2}
@@ -41,7 +47,7 @@ export function Illustration({
           strokeDasharray="5 6"
         />
       </Svg>
-      <IconBadge icon={icon} color="accent" size={76} />
+      <IconBadge icon={icon} color="accent" size={76 * scale} />
       {ringIcons.map((ringIcon, index) => (
         <View
           key={index}
@@ -50,7 +56,7 @@ export function Illustration({
           <IconBadge
             icon={ringIcon}
             color={RING_BADGES[index].color}
-            size={44}
+            size={44 * scale}
           />
         </View>
       ))}
@@ -60,8 +66,6 @@ export function Illustration({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   illustration: {
-    width: WIDTH,
-    height: HEIGHT,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',

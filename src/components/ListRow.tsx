@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -22,6 +22,9 @@ export interface ListRowProps extends Omit<
   hasChevron?: boolean;
 }
 
+/** A long word at the default text size. Enlarged text keeps room for one, so that it does not break in the middle. */
+const WORD_WIDTH = 80;
+
 export function ListRow({
   title,
   subtitle,
@@ -32,11 +35,13 @@ export function ListRow({
   hasChevron,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const minWidth = trailing && fontScale > 1 ? WORD_WIDTH * fontScale : 0;
   const content = (
     <>
       {leading}
       <View style={styles.columns}>
-        <View style={styles.text}>
+        <View style={[styles.text, { minWidth }]}>
           {typeof title === 'string' ? (
             <AppText weight="medium" numberOfLines={2}>
               {title}
@@ -97,7 +102,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexBasis: '42%', minWidth: 0 },
+  text: { flexGrow: 1, flexBasis: '42%' },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -48,6 +48,7 @@ export function NavigationBar({
         variant="emphasis"
         align="center"
         shrinkToFit
+        numberOfLines={2}
         style={styles.title}
       >
         {title}

@@ -20,6 +20,8 @@ export interface SegmentedControlProps<Value> {
   value: Value;
   onChange(value: NoInfer<Value>): void;
   variant?: 'muted' | 'header';
+  /** Gives a longer label a wider segment, so that labels which barely fit keep one text size. */
+  isProportional?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -28,6 +30,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   variant = 'muted',
+  isProportional = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
@@ -50,7 +53,10 @@ export function SegmentedControl<Value extends string>({
               haptics.trigger('selection');
               onChange(segment.value);
             }}
-            style={styles.touchTarget}
+            style={[
+              styles.touchTarget,
+              isProportional ? styles.proportionalWidth : styles.equalWidth,
+            ]}
           >
             <View
               style={[styles.segment, isSelected && styles.selectedSegment]}
@@ -82,15 +88,16 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   muted: { backgroundColor: colors.surfaceMuted },
   header: { backgroundColor: colors.headerTrack },
   touchTarget: {
-    flex: 1,
     height: sizes.touchTarget,
     paddingVertical: TRACK_PADDING,
   },
+  equalWidth: { flex: 1 },
+  proportionalWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: TRACK_PADDING,
+    paddingHorizontal: 5,
     borderRadius: radii.control - 2,
   },
   selectedSegment: {

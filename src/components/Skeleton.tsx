@@ -12,7 +12,7 @@ export interface SkeletonProps {
   height: number;
   width?: DimensionValue;
   radius?: number;
-  color?: 'surfaceMuted' | 'headerControl';
+  color?: 'border' | 'headerControl';
 }
 
 const PULSE_DURATION_MS = 800;
@@ -22,7 +22,7 @@ export function Skeleton({
   height,
   width = '100%',
   radius = 8,
-  color = 'surfaceMuted',
+  color = 'border',
 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);

@@ -19,7 +19,7 @@ import { Pill } from '../Pill';
 import { useRateSheet } from '../rates/useRateSheet';
 import { useRateText } from '../rates/useRateText';
 import { Tag } from '../Tag';
-import { getLineName } from './lineText';
+import { getLineName } from './lineName';
 
 export interface LineProps {
   line: SnapshotLine;
@@ -80,7 +80,8 @@ export function BalanceRow({
         {...rowProps}
         line={line}
         details={
-          isForeign && (
+          isForeign &&
+          convertedMinor !== null && (
             <AmountText
               amountMinor={amountMinor}
               currency={currency}
@@ -91,9 +92,12 @@ export function BalanceRow({
         }
       >
         {convertedMinor === null ? (
-          <AppText weight="medium" color="warning" shrinkToFit>
-            {t('snapshots.detail.excluded')}
-          </AppText>
+          <>
+            <AmountText amountMinor={amountMinor} currency={currency} />
+            <AppText variant="caption" color="warning" shrinkToFit>
+              {t('snapshots.detail.excluded')}
+            </AppText>
+          </>
         ) : (
           <AmountText amountMinor={convertedMinor} />
         )}

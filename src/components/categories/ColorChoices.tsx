@@ -64,11 +64,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   ring: {
+    width: '100%',
+    maxWidth: 40,
     padding: 3,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radii.round,
   },
   selectedRing: { borderColor: colors.textPrimary },
-  swatch: { width: 30, height: 30, borderRadius: radii.round },
+  swatch: { width: '100%', aspectRatio: 1, borderRadius: radii.round },
 }));

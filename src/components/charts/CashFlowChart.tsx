@@ -178,6 +178,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     paddingTop: PLOT_HEIGHT + 2 * spacing.xs,
     paddingBottom: 6,
+    paddingHorizontal: 2,
     borderRadius: 10,
   },
   selectedColumn: { backgroundColor: colors.surfaceMuted },

@@ -26,6 +26,9 @@ const SINGLE_POINT_HALO_RADII = [26, 14];
 /** A full-size dot interrupts the line by this much on each side. */
 const DOT_OUTLINE_WIDTH = 2;
 
+/** How far the first date label may extend into the card's padding. */
+const MAX_LABEL_OVERFLOW = 10;
+
 /** The static part of the chart: the line, its markers and the date labels. */
 export const LinePlot = memo(function LinePlotView({
   layout,
@@ -72,11 +75,12 @@ export const LinePlot = memo(function LinePlotView({
       </View>
       {dateTicks.map(({ date, unit, x }) => {
         const width = DATE_LABEL_WIDTHS[unit];
+        const left = Math.max(x - width / 2, -MAX_LABEL_OVERFLOW);
         return (
           <View
             key={date}
             testID="date-label"
-            style={[styles.dateLabel, { width, left: x - width / 2 }]}
+            style={[styles.dateLabel, { width, left }]}
           >
             <AppText
               variant="label"

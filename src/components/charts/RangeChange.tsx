@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
@@ -13,6 +12,7 @@ import { HIDDEN_AMOUNT } from '../../i18n/numberFormatter';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { getChangePrecision } from '../ChangeText';
+import { IncompleteTag } from '../IncompleteTag';
 import { Pill, type PillProps } from '../Pill';
 
 export interface RangeChangeProps {
@@ -35,9 +35,6 @@ export function RangeChange({
   const end = points[points.length - 1];
 
   function describeChange(): Pick<PillProps, 'icon' | 'label'> {
-    if (isIncomplete) {
-      return { icon: CircleAlert, label: t('common.incomplete') };
-    }
     if (points.length === 1) {
       return { icon: Flag, label: t('dashboard.netWorth.firstSnapshot') };
     }
@@ -65,7 +62,11 @@ export function RangeChange({
 
   return (
     <View testID="range-change" accessible style={styles.row}>
-      <Pill variant="header" {...describeChange()} />
+      {isIncomplete ? (
+        <IncompleteTag />
+      ) : (
+        <Pill variant="header" {...describeChange()} />
+      )}
       {points.length > 1 && !isIncomplete && (
         <AppText variant="caption" color="onHeaderSecondary">
           {rangeName ??

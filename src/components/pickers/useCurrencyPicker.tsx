@@ -26,6 +26,22 @@ interface CurrencySheetProps {
   onSelect(currency: string): void;
 }
 
+function CurrencyBadge({ currency }: { currency: string }): ReactElement {
+  const styles = useStyles();
+  const symbol = getCurrencySymbol(currency);
+  return (
+    <View aria-hidden style={styles.symbol}>
+      <AppText
+        variant={symbol.length > 2 ? 'label' : 'body'}
+        weight="semiBold"
+        shrinkToFit
+      >
+        {symbol}
+      </AppText>
+    </View>
+  );
+}
+
 function CurrencySheet({
   selectedCurrency,
   onSelect,
@@ -98,13 +114,7 @@ function CurrencySheet({
             subtitle={currency}
             isSelected={currency === selectedCurrency}
             onPress={() => onSelect(currency)}
-            leading={
-              <View aria-hidden style={styles.symbol}>
-                <AppText variant="caption" weight="semiBold" shrinkToFit>
-                  {getCurrencySymbol(currency)}
-                </AppText>
-              </View>
-            }
+            leading={<CurrencyBadge currency={currency} />}
           />
         )}
       />

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CategoryFormSheet } from '../../components/categories/CategoryFormSheet';
+import { KIND_TITLE_KEYS } from '../../components/categories/kindTitles';
 import { IconButton } from '../../components/IconButton';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { NavigationBar } from '../../components/NavigationBar';
@@ -22,13 +23,6 @@ export type CategoriesScreenProps = NativeStackScreenProps<
   RootStackParamList,
   'Categories'
 >;
-
-const KIND_LABEL_KEYS = {
-  asset: 'common.assets',
-  liability: 'common.liabilities',
-  income: 'common.income',
-  expense: 'common.expenses',
-} as const;
 
 export function CategoriesScreen({
   route,
@@ -62,8 +56,9 @@ export function CategoriesScreen({
           label={t('categories.kind')}
           segments={CATEGORY_KINDS.map(value => ({
             value,
-            label: t(KIND_LABEL_KEYS[value]),
+            label: t(KIND_TITLE_KEYS[value]),
           }))}
+          isProportional
           value={kind}
           onChange={setKind}
         />

@@ -17,8 +17,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import type { CategoryHistory } from '../../domain/allocation';
 import type { Category } from '../../domain/category';
-import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/sessionSlice';
+import { useUpdateBalances } from '../../hooks/useUpdateBalances';
 
 export interface CategoryHistoryViewProps extends Omit<
   BalanceChartProps,
@@ -35,7 +34,7 @@ export function CategoryHistoryView({
 }: CategoryHistoryViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useAppSelector(selectToday);
+  const updateBalances = useUpdateBalances();
   const firstIncomplete = history.points.find(point => point.excludedCount > 0);
   const latestBalance = history.points.at(-1);
 
@@ -70,13 +69,8 @@ export function CategoryHistoryView({
         title={t('categories.detail.holdings')}
         accessory={
           <Pill
-            label={t('categories.detail.update')}
-            onPress={() =>
-              navigation.navigate(
-                'SnapshotEditor',
-                date === today ? { snapshotId } : undefined,
-              )
-            }
+            label={t('common.update')}
+            onPress={() => updateBalances({ id: snapshotId, date })}
           />
         }
       >

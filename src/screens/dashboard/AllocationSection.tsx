@@ -3,20 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/Pill';
 import { Section } from '../../components/Section';
 import type { Allocation } from '../../domain/allocation';
-import type { NetWorth } from '../../domain/netWorth';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useUpdateBalances } from '../../hooks/useUpdateBalances';
 import { AllocationCard } from './AllocationCard';
-import { useUpdateBalances } from './useUpdateBalances';
 
 export interface AllocationSectionProps {
-  netWorth: NetWorth;
   allocation: Allocation;
 }
 
 const KINDS = ['assets', 'liabilities'] as const;
 
 export function AllocationSection({
-  netWorth,
   allocation,
 }: AllocationSectionProps): ReactElement {
   const { t } = useTranslation();
@@ -27,8 +24,10 @@ export function AllocationSection({
       title={t('dashboard.allocation.title')}
       accessory={
         <Pill
-          label={t('dashboard.allocation.update')}
-          onPress={() => updateBalances(netWorth)}
+          label={t('common.update')}
+          onPress={() =>
+            updateBalances({ id: allocation.snapshotId, date: allocation.date })
+          }
         />
       }
     >

@@ -51,9 +51,7 @@ export function DashboardContent({
       <SnapshotPrompt netWorth={netWorth} />
       <ExclusionBanner scope={{ snapshots: {}, transactions: { startDate } }} />
       <MonthSection month={month} totals={overview.monthTotals} />
-      {netWorth && allocation && (
-        <AllocationSection netWorth={netWorth} allocation={allocation} />
-      )}
+      {allocation && <AllocationSection allocation={allocation} />}
       <InsightsTeaser month={month} />
       <RecentSection transactions={recentTransactions} />
     </>

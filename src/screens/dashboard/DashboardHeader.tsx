@@ -47,7 +47,7 @@ export function DashboardHeader({ children }: PropsWithChildren): ReactElement {
         <IconButton
           variant="header"
           icon={Settings}
-          label={t('dashboard.header.settings')}
+          label={t('settings.title')}
           onPress={() => navigation.navigate('Settings')}
         />
       </View>

@@ -7,32 +7,44 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountText } from '../../components/AmountText';
-import { IconBadge } from '../../components/IconBadge';
+import { IconBadge, type IconBadgeProps } from '../../components/IconBadge';
 import { IncompleteTag } from '../../components/IncompleteTag';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import type { SignDisplay } from '../../domain/amountFormat';
 import { addDays } from '../../domain/calendarDate';
 import type { NetWorth } from '../../domain/netWorth';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { FontWeight } from '../../styles/tokens';
 
 export interface NetWorthSumProps {
   netWorth: NetWorth;
   onOpenSnapshot(): void;
 }
 
-function TotalRow({ netWorth }: { netWorth: NetWorth }): ReactElement {
-  const { t } = useTranslation();
+interface SumRowProps
+  extends ListRowProps, Pick<IconBadgeProps, 'icon' | 'color'> {
+  amountMinor: number;
+  sign?: SignDisplay;
+  weight?: FontWeight;
+}
+
+function SumRow({
+  icon,
+  color,
+  amountMinor,
+  sign,
+  weight = 'medium',
+  ...rowProps
+}: SumRowProps): ReactElement {
+  const { isNarrow } = useCompactDisplay();
   return (
     <ListRow
-      leading={<IconBadge icon={Equal} color="accent" />}
-      title={t(
-        netWorth.pointType === 'snapshot'
-          ? 'common.netWorth'
-          : 'dashboard.sum.estimateTotal',
-      )}
-      tags={netWorth.excludedCount > 0 && <IncompleteTag />}
+      {...rowProps}
+      leading={!isNarrow && <IconBadge icon={icon} color={color} />}
       trailing={
-        <AmountText amountMinor={netWorth.netWorthMinor} weight="bold" />
+        <AmountText amountMinor={amountMinor} sign={sign} weight={weight} />
       }
     />
   );
@@ -46,28 +58,34 @@ export function NetWorthSum({
   const { t } = useTranslation();
   const { formatDate, formatDateRange } = useFormatter();
   const { snapshot } = netWorth;
+  const isEstimate = netWorth.pointType === 'estimate';
+  const totalRow = (
+    <SumRow
+      icon={Equal}
+      color="accent"
+      title={t(isEstimate ? 'dashboard.sum.estimateTotal' : 'common.netWorth')}
+      tags={netWorth.excludedCount > 0 && <IncompleteTag />}
+      amountMinor={netWorth.netWorthMinor}
+      weight="bold"
+    />
+  );
 
-  if (netWorth.pointType === 'snapshot') {
+  if (!isEstimate) {
     return (
       <RowGroup variant="inset">
-        <ListRow
-          leading={<IconBadge icon={PiggyBank} color="green" />}
+        <SumRow
+          icon={PiggyBank}
+          color="green"
           title={t('common.assets')}
-          trailing={
-            <AmountText amountMinor={snapshot.assetsMinor} weight="medium" />
-          }
+          amountMinor={snapshot.assetsMinor}
         />
-        <ListRow
-          leading={<IconBadge icon={CreditCard} color="coral" />}
+        <SumRow
+          icon={CreditCard}
+          color="coral"
           title={t('common.liabilities')}
-          trailing={
-            <AmountText
-              amountMinor={-snapshot.liabilitiesMinor}
-              weight="medium"
-            />
-          }
+          amountMinor={-snapshot.liabilitiesMinor}
         />
-        <TotalRow netWorth={netWorth} />
+        {totalRow}
       </RowGroup>
     );
   }
@@ -78,36 +96,30 @@ export function NetWorthSum({
   });
   return (
     <RowGroup variant="inset">
-      <ListRow
-        leading={<IconBadge icon={Layers} color="violet" />}
+      <SumRow
+        icon={Layers}
+        color="violet"
         title={t('dashboard.sum.snapshot')}
         subtitle={formatDate(snapshot.date)}
-        trailing={
-          <AmountText amountMinor={snapshot.netWorthMinor} weight="medium" />
-        }
+        amountMinor={snapshot.netWorthMinor}
         onPress={onOpenSnapshot}
       />
-      <ListRow
-        leading={<IconBadge icon={ArrowUp} color="green" />}
+      <SumRow
+        icon={ArrowUp}
+        color="green"
         title={t('common.income')}
         subtitle={dateRangeText}
-        trailing={
-          <AmountText
-            amountMinor={netWorth.incomeMinor}
-            sign="always"
-            weight="medium"
-          />
-        }
+        amountMinor={netWorth.incomeMinor}
+        sign="always"
       />
-      <ListRow
-        leading={<IconBadge icon={ArrowDown} color="coral" />}
+      <SumRow
+        icon={ArrowDown}
+        color="coral"
         title={t('common.expenses')}
         subtitle={dateRangeText}
-        trailing={
-          <AmountText amountMinor={-netWorth.expenseMinor} weight="medium" />
-        }
+        amountMinor={-netWorth.expenseMinor}
       />
-      <TotalRow netWorth={netWorth} />
+      {totalRow}
     </RowGroup>
   );
 }

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconBadge } from '../../components/IconBadge';
+import { CardHeader, type CardHeaderProps } from '../../components/CardHeader';
 import { countDaysBetween } from '../../domain/calendarDate';
 import type { NetWorth } from '../../domain/netWorth';
 import { isSnapshotOverdue } from '../../domain/snapshot';
@@ -18,33 +16,18 @@ export interface SnapshotPromptProps {
   netWorth: NetWorth | null;
 }
 
-interface PromptCardProps {
-  icon: LucideIcon;
-  title: string;
-  message: string;
+interface PromptCardProps extends Omit<CardHeaderProps, 'color'> {
   buttonLabel: string;
 }
 
 function PromptCard({
-  icon,
-  title,
-  message,
   buttonLabel,
+  ...headerProps
 }: PromptCardProps): ReactElement {
   const navigation = useNavigation();
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <IconBadge icon={icon} color="accent" size={44} />
-        <View style={styles.text}>
-          <AppText role="heading" variant="emphasis">
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {message}
-          </AppText>
-        </View>
-      </View>
+      <CardHeader {...headerProps} color="accent" />
       <Button
         label={buttonLabel}
         onPress={() => navigation.navigate('SnapshotEditor')}
@@ -81,8 +64,4 @@ export function SnapshotPrompt({ netWorth }: SnapshotPromptProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  text: { flex: 1, gap: 2 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

@@ -6,8 +6,8 @@ import { useShowOverlay } from '../../components/overlays/OverlayHost';
 import { Sheet } from '../../components/overlays/Sheet';
 import { SheetBody } from '../../components/overlays/SheetBody';
 import type { NetWorth } from '../../domain/netWorth';
+import { useUpdateBalances } from '../../hooks/useUpdateBalances';
 import { NetWorthSum } from './NetWorthSum';
-import { useUpdateBalances } from './useUpdateBalances';
 
 /** Returns a function that shows the sum behind `netWorth`. */
 export function useNetWorthSheet(): (netWorth: NetWorth) => Promise<void> {
@@ -38,7 +38,7 @@ export function useNetWorthSheet(): (netWorth: NetWorth) => Promise<void> {
       </Sheet>
     ));
     if (action === 'update') {
-      updateBalances(netWorth);
+      updateBalances(netWorth.snapshot);
     } else if (action === 'openSnapshot') {
       navigation.navigate('SnapshotDetail', {
         snapshotId: netWorth.snapshot.id,

@@ -44,7 +44,7 @@ export function FormatsStep({
   return (
     <StepLayout
       {...stepProps}
-      picture={
+      illustration={
         <Card>
           <AppText variant="caption" color="textSecondary">
             {t('onboarding.formats.example', {

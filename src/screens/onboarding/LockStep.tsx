@@ -60,7 +60,7 @@ export function LockStep({
   return (
     <StepLayout
       {...stepProps}
-      picture={<Emblem icon={method.icon} />}
+      illustration={<Emblem icon={method.icon} />}
       title={t('lock.onboarding.title')}
       message={t('lock.onboarding.message')}
       footer={footer}

@@ -8,6 +8,7 @@ import { GradientHeader } from '../../components/GradientHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../styles/useTheme';
 
@@ -20,7 +21,7 @@ export interface StepProps {
 
 export interface StepLayoutProps extends Omit<StepProps, 'onComplete'> {
   /** Shown on the gradient. */
-  picture: ReactNode;
+  illustration: ReactNode;
   title: string;
   message: string;
   footer: ReactNode;
@@ -31,7 +32,7 @@ export function StepLayout({
   stepIndex,
   stepCount,
   onBack,
-  picture,
+  illustration,
   title,
   message,
   footer,
@@ -39,6 +40,7 @@ export function StepLayout({
 }: StepLayoutProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { isShort } = useCompactDisplay();
   const header = (
     <GradientHeader>
       <View style={styles.topRow}>
@@ -70,7 +72,7 @@ export function StepLayout({
         </View>
         <View style={styles.side} />
       </View>
-      <View style={styles.picture}>{picture}</View>
+      <View style={!isShort && styles.illustration}>{illustration}</View>
     </GradientHeader>
   );
   return (
@@ -84,7 +86,7 @@ export function StepLayout({
         </View>
         {children}
       </ScreenScrollView>
-      <Footer>{footer}</Footer>
+      <Footer isRaised={isShort}>{footer}</Footer>
     </Screen>
   );
 }
@@ -104,6 +106,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.onHeader,
   },
   laterMarker: { opacity: 0.2 },
-  picture: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  // Gives every step a header of the same height.
+  illustration: {
+    minHeight: 150,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
   titles: { gap: spacing.xs, marginTop: spacing.xs },
 }));

@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Logo } from '../../components/Logo';
 import { PrivacyNote } from '../../components/PrivacyNote';
 import { RowGroup } from '../../components/RowGroup';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { spacing } from '../../styles/tokens';
 import { StepLayout, type StepProps } from './StepLayout';
 
@@ -25,12 +26,13 @@ export function WelcomeStep({
   ...stepProps
 }: StepProps): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useCompactDisplay();
   return (
     <StepLayout
       {...stepProps}
-      picture={
-        <View style={styles.brand}>
-          <Logo size={88} />
+      illustration={
+        <View style={[styles.brand, isShort && styles.inlineBrand]}>
+          <Logo size={isShort ? 44 : 88} />
           <AppText variant="title" color="onHeader">
             {t('common.appName')}
           </AppText>
@@ -59,4 +61,5 @@ export function WelcomeStep({
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', gap: spacing.sm },
+  inlineBrand: { flexDirection: 'row', justifyContent: 'center' },
 });

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { IconBadge } from '../../components/IconBadge';
+import { CardHeader } from '../../components/CardHeader';
 import { Logo } from '../../components/Logo';
 import { NavigationBar } from '../../components/NavigationBar';
 import { RowGroup } from '../../components/RowGroup';
@@ -63,15 +63,12 @@ export function AboutScreen(): ReactElement {
             <RowGroup>
               {section.topics.map(({ key, icon, color }) => (
                 <View key={key} style={styles.topic}>
-                  <IconBadge icon={icon} color={color} />
-                  <View style={styles.topicText}>
-                    <AppText weight="semiBold">
-                      {t(`settings.about.${key}.title`)}
-                    </AppText>
-                    <AppText variant="caption" color="textSecondary">
-                      {t(`settings.about.${key}.message`)}
-                    </AppText>
-                  </View>
+                  <CardHeader
+                    icon={icon}
+                    color={color}
+                    title={t(`settings.about.${key}.title`)}
+                    message={t(`settings.about.${key}.message`)}
+                  />
                 </View>
               ))}
             </RowGroup>
@@ -84,6 +81,5 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', gap: spacing.xs },
-  topic: { flexDirection: 'row', gap: spacing.sm, paddingVertical: 14 },
-  topicText: { flex: 1, gap: 2 },
+  topic: { paddingVertical: 14 },
 });

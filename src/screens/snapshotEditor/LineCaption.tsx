@@ -51,7 +51,11 @@ function Conversion({ line, rate, isRefreshing }: LineCaptionProps): ReactNode {
   return (
     <>
       {convertedMinor !== null && (
-        <Caption>{`≈ ${formatAmount(convertedMinor)}`}</Caption>
+        <AppText
+          variant="caption"
+          weight="medium"
+          shrinkToFit
+        >{`≈ ${formatAmount(convertedMinor)}`}</AppText>
       )}
       {!isRefreshing && isRatePending(rate?.rateStatus ?? 'missing') && (
         <Tag label={t('common.ratePending')} tone="warning" />
@@ -110,11 +114,9 @@ function Comparison({ line }: Pick<LineCaptionProps, 'line'>): ReactNode {
 /** A line's value in the display currency, and its difference from the previous snapshot. */
 export function LineCaption(props: LineCaptionProps): ReactElement {
   return (
-    <View style={styles.caption}>
-      <View style={styles.group}>
-        <Conversion {...props} />
-      </View>
-      <View style={[styles.group, styles.comparison]}>
+    <View style={styles.row}>
+      <Conversion {...props} />
+      <View style={styles.row}>
         <Comparison line={props.line} />
       </View>
     </View>
@@ -122,18 +124,12 @@ export function LineCaption(props: LineCaptionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.xs,
-  },
-  group: {
+  row: {
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: spacing.xs,
   },
-  comparison: { flexGrow: 1, justifyContent: 'flex-end' },
 });

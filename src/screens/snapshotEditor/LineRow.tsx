@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { getLineName } from '../../components/balances/lineText';
+import { getLineName } from '../../components/balances/lineName';
 import { CategoryBadge } from '../../components/CategoryBadge';
 import { FieldError } from '../../components/FieldError';
 import { Touchable } from '../../components/Touchable';
@@ -57,9 +57,9 @@ function LineContent({
 
   const amount = parseLineAmount(line, numberFormat);
   const amountError = 'error' in amount ? amount.error : null;
-  const isIncomplete =
+  const isPartialInput =
     amountError === 'empty' || (amountError === 'invalid' && isFocused);
-  const error = isIncomplete && !isValidated ? null : amountError;
+  const error = isPartialInput && !isValidated ? null : amountError;
 
   return (
     <View ref={rowRef} style={styles.row}>

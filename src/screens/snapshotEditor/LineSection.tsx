@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { KIND_TITLE_KEYS } from '../../components/balances/lineText';
+import { KIND_TITLE_KEYS } from '../../components/categories/kindTitles';
 import { useCategoryPicker } from '../../components/categories/useCategoryPicker';
 import { Pill } from '../../components/Pill';
 import { RowGroup } from '../../components/RowGroup';

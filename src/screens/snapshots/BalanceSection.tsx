@@ -5,7 +5,7 @@ import {
   BalanceRow,
   RemovedBalanceRow,
 } from '../../components/balances/BalanceRow';
-import { KIND_TITLE_KEYS } from '../../components/balances/lineText';
+import { KIND_TITLE_KEYS } from '../../components/categories/kindTitles';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import type { BalanceKind, SnapshotLine } from '../../domain/snapshot';

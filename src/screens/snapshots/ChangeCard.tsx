@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { ChangeText } from '../../components/ChangeText';
-import { IconBadge } from '../../components/IconBadge';
 import { Pill } from '../../components/Pill';
 import { useRateSheet } from '../../components/rates/useRateSheet';
 import { addDays } from '../../domain/calendarDate';
@@ -25,16 +25,13 @@ export interface ChangeCardProps {
 function FirstSnapshotCard(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card style={styles.firstSnapshot}>
-      <IconBadge icon={Flag} color="accent" />
-      <View style={styles.firstSnapshotText}>
-        <AppText role="heading" variant="emphasis">
-          {t('snapshots.change.firstTitle')}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {t('snapshots.change.firstMessage')}
-        </AppText>
-      </View>
+    <Card>
+      <CardHeader
+        icon={Flag}
+        color="accent"
+        title={t('snapshots.change.firstTitle')}
+        message={t('snapshots.change.firstMessage')}
+      />
     </Card>
   );
 }
@@ -145,10 +142,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
     rowGap: spacing.sm,
   },
-  firstSnapshot: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  firstSnapshotText: { flex: 1 },
 });

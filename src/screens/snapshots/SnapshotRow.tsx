@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { ChangeText } from '../../components/ChangeText';
 import { IncompleteTag } from '../../components/IncompleteTag';
 import { ListRow } from '../../components/ListRow';
 import type { SnapshotListItem } from '../../domain/snapshot';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { useFormatter } from '../../hooks/useFormatter';
 import { capitalizeText } from '../../i18n/dateFormatter';
 import { radii, spacing } from '../../styles/tokens';
@@ -17,11 +18,16 @@ export interface SnapshotRowProps {
   snapshot: SnapshotListItem;
 }
 
+/** A net worth of six digits and two decimals, at the default text size. */
+const AMOUNT_WIDTH = 98;
+
 export function SnapshotRow({ snapshot }: SnapshotRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const navigation = useNavigation();
+  const { isNarrow } = useCompactDisplay();
+  const { fontScale } = useWindowDimensions();
   const { id, date, note, lineCount, changeMinor } = snapshot;
   return (
     <ListRow
@@ -37,7 +43,9 @@ export function SnapshotRow({ snapshot }: SnapshotRowProps): ReactElement {
       }
       title={
         <View style={styles.content}>
-          <View style={styles.summary}>
+          <View
+            style={[styles.summary, { flexBasis: AMOUNT_WIDTH * fontScale }]}
+          >
             <AmountText amountMinor={snapshot.netWorthMinor} />
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>
               {note ?? t('snapshots.balanceCount', { count: lineCount })}
@@ -53,7 +61,7 @@ export function SnapshotRow({ snapshot }: SnapshotRowProps): ReactElement {
           )}
         </View>
       }
-      hasChevron
+      hasChevron={!isNarrow}
       onPress={() => navigation.navigate('SnapshotDetail', { snapshotId: id })}
     />
   );
@@ -76,6 +84,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     columnGap: spacing.xs,
   },
-  summary: { flexGrow: 1, flexBasis: 92, minWidth: 0 },
+  summary: { flexGrow: 1, minWidth: 0 },
   day: { fontSize: 18 },
 }));

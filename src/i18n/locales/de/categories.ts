@@ -68,7 +68,6 @@ export const categories: typeof english = {
     },
     history: 'Verlauf',
     holdings: 'Positionen',
-    update: 'Aktualisieren',
     noHoldings: 'Dein letzter Stand enthält keine Position dieser Kategorie.',
     archived:
       'Archiviert: in der Auswahl ausgeblendet, zählt aber in den Summen.',

@@ -16,7 +16,6 @@ export const dashboard: typeof english = {
   header: {
     hideAmounts: 'Beträge ausblenden',
     showAmounts: 'Beträge einblenden',
-    settings: 'Einstellungen',
   },
   netWorth: {
     snapshot: 'Nettovermögen · erfasst',
@@ -26,7 +25,7 @@ export const dashboard: typeof english = {
     firstSnapshot: 'Dein erster Stand',
   },
   sum: {
-    title: 'So setzt es sich zusammen',
+    title: 'Die Rechnung dahinter',
     snapshot: 'Letzter Stand',
     estimateTotal: 'Heute geschätzt',
     estimateNote:
@@ -51,15 +50,15 @@ export const dashboard: typeof english = {
   ranges: {
     month: {
       label: '1M',
-      name: 'letzter Monat',
+      name: 'seit einem Monat',
     },
     half: {
       label: '6M',
-      name: 'letzte 6 Monate',
+      name: 'seit 6 Monaten',
     },
     year: {
       label: '1J',
-      name: 'letzte 12 Monate',
+      name: 'seit einem Jahr',
     },
     all: {
       label: 'Alle',
@@ -68,12 +67,11 @@ export const dashboard: typeof english = {
   },
   allocation: {
     title: 'Besitz und Schulden',
-    update: 'Aktualisieren',
     assets: 'Vermögen am {{date}}',
     liabilities: 'Schulden am {{date}}',
   },
   insights: {
-    title: '{{month}} in wenigen Worten',
+    title: '{{month}} in Kürze',
     message: 'Was sich geändert hat und warum',
   },
   recent: {

@@ -22,7 +22,7 @@ export const onboarding: typeof english = {
   },
   formats: {
     title: 'Währung und Formate',
-    message: 'Vorbelegt mit den Einstellungen deines Handys.',
+    message: 'Von deinem Handy übernommen.',
     example: 'Beispiel: Nettovermögen am {{date}}',
     numbers: 'Zahlen',
     dates: 'Datum',

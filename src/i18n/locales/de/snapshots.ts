@@ -10,7 +10,7 @@ export const snapshots: typeof english = {
   balanceCount_other: '{{count, integer}} Positionen',
   list: {
     subtitle: 'Besitz und Schulden',
-    updatedToday: 'Zuletzt heute',
+    updatedToday: 'Heute aktualisiert',
     updated_one: 'Zuletzt vor {{count, integer}} Tag',
     updated_other: 'Zuletzt vor {{count, integer}} Tagen',
     emptyTitle: 'Noch kein Stand',

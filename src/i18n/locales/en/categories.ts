@@ -49,9 +49,9 @@ export const categories = {
     rules: {
       unused: 'Nothing uses this category. Deleting it can’t be undone.',
       preset:
-        'A preset can’t be deleted. Archiving hides it from pickers, changes no total and can be undone.',
+        'A preset can’t be deleted. Archiving hides it when you choose a category, changes no total and can be undone.',
       inUse:
-        'This category is in use, so it can’t be deleted. Archiving hides it from pickers, changes no total and can be undone.',
+        'This category is in use, so it can’t be deleted. Archiving hides it when you choose a category, changes no total and can be undone.',
     },
     done: {
       archive: '{{name}} archived',
@@ -60,14 +60,13 @@ export const categories = {
   },
   detail: {
     balance: {
-      asset: 'Owned on {{date}}',
+      asset: 'Value on {{date}}',
       liability: 'Owed on {{date}}',
     },
     history: 'History',
-    holdings: 'Holdings',
-    update: 'Update',
+    holdings: 'Balances',
     noHoldings: 'Your latest snapshot has no balance in this category.',
-    archived: 'Archived: hidden from pickers, and still counted in totals.',
+    archived: 'Archived: no longer offered, but still counted in totals.',
     emptyTitle: 'No history yet',
     emptyMessage:
       'Add a balance in this category to a snapshot, and its history starts here.',

@@ -14,7 +14,6 @@ export const dashboard = {
   header: {
     hideAmounts: 'Hide amounts',
     showAmounts: 'Show amounts',
-    settings: 'Settings',
   },
   netWorth: {
     snapshot: 'Net worth · actual',
@@ -66,7 +65,6 @@ export const dashboard = {
   },
   allocation: {
     title: 'What you own and owe',
-    update: 'Update',
     assets: 'Assets on {{date}}',
     liabilities: 'Liabilities on {{date}}',
   },

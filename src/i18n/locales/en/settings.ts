@@ -19,9 +19,9 @@ export const settings = {
     noEntries:
       'You have nothing to convert yet, and can switch again at any time.',
     entries_one:
-      '{{count, integer}} entry is converted at its own day’s rate. Its original amount stays as it is, so you can switch back.',
+      '{{count, integer}} entry will be converted at its own day’s rate. Its original amount stays as it is, so you can switch back.',
     entries_other:
-      '{{count, integer}} entries are converted, each at its own day’s rate. Original amounts stay as they are, so you can switch back.',
+      '{{count, integer}} entries will be converted, each at its own day’s rate. Original amounts stay as they are, so you can switch back.',
     unreachable: 'Rates can’t be fetched right now.',
     pending_one:
       '{{count, integer}} entry would use an earlier rate until its own arrives.',

@@ -67,7 +67,6 @@ export const categories: typeof english = {
     },
     history: 'Historial',
     holdings: 'Saldos',
-    update: 'Actualizar',
     noHoldings: 'Tu último balance no tiene saldos en esta categoría.',
     archived: 'Archivada: oculta en las listas, pero cuenta en los totales.',
     emptyTitle: 'Aún no hay historial',

@@ -16,7 +16,6 @@ export const dashboard: typeof english = {
   header: {
     hideAmounts: 'Ocultar importes',
     showAmounts: 'Mostrar importes',
-    settings: 'Ajustes',
   },
   netWorth: {
     snapshot: 'Patrimonio neto · real',
@@ -68,7 +67,6 @@ export const dashboard: typeof english = {
   },
   allocation: {
     title: 'Lo que tienes y debes',
-    update: 'Actualizar',
     assets: 'Activos el {{date}}',
     liabilities: 'Deudas el {{date}}',
   },

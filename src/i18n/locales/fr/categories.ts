@@ -68,7 +68,6 @@ export const categories: typeof english = {
     },
     history: 'Historique',
     holdings: 'Soldes',
-    update: 'Mettre à jour',
     noHoldings: 'Votre dernier bilan n’a aucun solde dans cette catégorie.',
     archived:
       'Archivée : masquée dans les listes, mais comptée dans les totaux.',

@@ -16,7 +16,6 @@ export const dashboard: typeof english = {
   header: {
     hideAmounts: 'Masquer les montants',
     showAmounts: 'Afficher les montants',
-    settings: 'Réglages',
   },
   netWorth: {
     snapshot: 'Patrimoine net · réel',
@@ -68,7 +67,6 @@ export const dashboard: typeof english = {
   },
   allocation: {
     title: 'Avoirs et dettes',
-    update: 'Actualiser',
     assets: 'Actifs au {{date}}',
     liabilities: 'Dettes au {{date}}',
   },
