@@ -32,24 +32,37 @@ export function LocaleProvider({
   today,
   children,
 }: LocaleProviderProps): ReactElement {
-  const { language, numberFormat } = settings;
+  // A new formatter re-renders every mounted screen, so it depends on no other setting.
+  const {
+    language,
+    numberFormat,
+    dateFormat,
+    displayCurrency,
+    areAmountsHidden,
+  } = settings;
   const i18n = useMemo(
     () => createI18n(language, numberFormat),
     [language, numberFormat],
   );
   const formatter = useMemo<Formatter>(
     () => ({
-      ...createDateFormatter(
-        settings.dateFormat,
-        settings.language,
-        today,
+      ...createDateFormatter(dateFormat, language, today, i18n.t),
+      ...createNumberFormatter(
+        { displayCurrency, numberFormat, areAmountsHidden },
         i18n.t,
       ),
-      ...createNumberFormatter(settings, i18n.t),
-      getCategoryName: category => getCategoryName(category, settings.language),
-      getCurrencyName: currency => getCurrencyName(currency, settings.language),
+      getCategoryName: category => getCategoryName(category, language),
+      getCurrencyName: currency => getCurrencyName(currency, language),
     }),
-    [settings, today, i18n],
+    [
+      language,
+      numberFormat,
+      dateFormat,
+      displayCurrency,
+      areAmountsHidden,
+      today,
+      i18n,
+    ],
   );
   return (
     <I18nextProvider i18n={i18n}>

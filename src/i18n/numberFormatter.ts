@@ -39,7 +39,11 @@ export const HIDDEN_AMOUNT = '••••';
 const EXAMPLE_AMOUNT_MINOR = 1250;
 
 export function createNumberFormatter(
-  { displayCurrency, numberFormat, areAmountsHidden }: Settings,
+  {
+    displayCurrency,
+    numberFormat,
+    areAmountsHidden,
+  }: Pick<Settings, 'displayCurrency' | 'numberFormat' | 'areAmountsHidden'>,
   t: TFunction,
 ): NumberFormatter {
   function getAmountParts(
