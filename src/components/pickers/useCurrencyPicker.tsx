@@ -88,6 +88,8 @@ function CurrencySheet({
         keyboardShouldPersistTaps="handled"
         stickySectionHeadersEnabled={false}
         initialNumToRender={16}
+        // The default of 21 screens would render all currencies, and again on each keystroke.
+        windowSize={5}
         contentContainerStyle={[styles.list, { paddingBottom }]}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={

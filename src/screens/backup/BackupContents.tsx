@@ -1,5 +1,5 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -15,7 +15,9 @@ export interface BackupContentsProps {
   counts: TableCounts;
 }
 
-export function BackupContents({ counts }: BackupContentsProps): ReactElement {
+export const BackupContents = memo(function BackupContentsView({
+  counts,
+}: BackupContentsProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount } = useFormatter();
   return (
@@ -42,4 +44,4 @@ export function BackupContents({ counts }: BackupContentsProps): ReactElement {
       </Section>
     </>
   );
-}
+});

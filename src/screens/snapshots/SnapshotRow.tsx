@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
+import { areRowPropsEqual } from '../../components/areRowPropsEqual';
 import { ChangeText } from '../../components/ChangeText';
 import { IncompleteTag } from '../../components/IncompleteTag';
 import { ListRow } from '../../components/ListRow';
@@ -21,7 +22,9 @@ export interface SnapshotRowProps {
 /** A net worth of six digits and two decimals, at the default text size. */
 const AMOUNT_WIDTH = 98;
 
-export function SnapshotRow({ snapshot }: SnapshotRowProps): ReactElement {
+export const SnapshotRow = memo(function SnapshotRowView({
+  snapshot,
+}: SnapshotRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
@@ -65,7 +68,7 @@ export function SnapshotRow({ snapshot }: SnapshotRowProps): ReactElement {
       onPress={() => navigation.navigate('SnapshotDetail', { snapshotId: id })}
     />
   );
-}
+}, areRowPropsEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   dateTile: {

@@ -9,6 +9,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
+import { areRowPropsEqual } from '../../components/areRowPropsEqual';
 import { Icon } from '../../components/Icon';
 import { TransactionRow } from '../../components/TransactionRow';
 import type { Transaction } from '../../domain/transaction';
@@ -116,7 +117,7 @@ export const SwipeToDeleteRow = memo(function SwipeToDeleteRowView({
       />
     </Swipeable>
   );
-});
+}, areRowPropsEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { paddingHorizontal: spacing.md, backgroundColor: colors.surface },
