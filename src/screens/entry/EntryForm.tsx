@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
@@ -18,7 +17,7 @@ import { AmountField } from './AmountField';
 import { CategoryGrid } from './CategoryGrid';
 import { ConversionLine } from './ConversionLine';
 import { EntryDetails } from './EntryDetails';
-import { EntryNotices } from './EntryNotices';
+import { EntryNotices, TransferHint } from './EntryNotices';
 import { SnapshotNotice } from './SnapshotNotice';
 import { TypeSelector } from './TypeSelector';
 import type { EntryFormState } from './useEntryForm';
@@ -139,11 +138,7 @@ export function EntryForm({
         )}
         <EntryNotices {...schedule} isOccurrence={form.isOccurrence} />
       </View>
-      {isNew && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('entry.notices.transfer')}
-        </AppText>
-      )}
+      {isNew && <TransferHint />}
       {children}
     </SheetBody>
   );

@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { countDueOccurrences } from '../../domain/entryForm';
 import type { Schedule } from '../../domain/seriesEdit';
@@ -40,5 +41,14 @@ export const EntryNotices = memo(function EntryNoticesView({
         />
       )}
     </>
+  );
+});
+
+export const TransferHint = memo(function TransferHintView(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="caption" color="textSecondary" align="center">
+      {t('entry.notices.transfer')}
+    </AppText>
   );
 });

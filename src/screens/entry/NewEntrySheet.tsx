@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useSnackbar } from '../../components/overlays/SnackbarHost';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import type { EntryInput } from '../../domain/entryForm';
 import { useServices } from '../../hooks/useServices';
 import { createId } from '../../operations/createId';
@@ -11,15 +10,12 @@ import { useAddTransactionMutation } from '../../store/transactionsApi';
 import { SmartEntryView } from '../smartEntry/SmartEntryView';
 import { useSmartEntry } from '../smartEntry/useSmartEntry';
 import { EntryForm } from './EntryForm';
+import { ModeSwitch, type EntryMode } from './ModeSwitch';
 import { useEntryForm } from './useEntryForm';
 
 export interface NewEntrySheetProps {
   onClose(): void;
 }
-
-const ENTRY_MODES = ['manual', 'smart'] as const;
-
-type EntryMode = (typeof ENTRY_MODES)[number];
 
 export function NewEntrySheet({ onClose }: NewEntrySheetProps): ReactElement {
   const { t } = useTranslation();
@@ -31,10 +27,10 @@ export function NewEntrySheet({ onClose }: NewEntrySheetProps): ReactElement {
   const form = useEntryForm();
   const smartEntry = useSmartEntry();
 
-  function changeMode(newMode: EntryMode): void {
+  const changeMode = useCallback((newMode: EntryMode) => {
     Keyboard.dismiss();
     setMode(newMode);
-  }
+  }, []);
 
   /** The sheet stays open, in `unsavedMode`, when that side still has input. */
   function completeSave(message: string, unsavedMode: EntryMode | null): void {
@@ -68,23 +64,10 @@ export function NewEntrySheet({ onClose }: NewEntrySheetProps): ReactElement {
     );
   }
 
-  const modeSwitch = (
-    <View style={styles.modeSwitch}>
-      <SegmentedControl
-        label={t('smartEntry.modes.label')}
-        segments={ENTRY_MODES.map(value => ({
-          value,
-          label: t(`smartEntry.modes.${value}`),
-        }))}
-        value={mode}
-        onChange={changeMode}
-      />
-    </View>
-  );
   return (
     <Sheet
       title={t('common.tabs.newEntry')}
-      header={modeSwitch}
+      header={<ModeSwitch mode={mode} onChange={changeMode} />}
       isDirty={form.isDirty || smartEntry.isDirty}
     >
       {mode === 'manual' ? (
@@ -99,5 +82,3 @@ export function NewEntrySheet({ onClose }: NewEntrySheetProps): ReactElement {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ modeSwitch: { maxWidth: 220 } });
