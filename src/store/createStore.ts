@@ -48,8 +48,6 @@ export function createStore(
   { settings, isClientUnsupported = false }: InitialState,
 ): AppStore {
   const actionListeners = createListenerMiddleware();
-  // These development checks walk the state on every action, and the cache holds thousands of chart points.
-  const ignoredPaths = [baseApi.reducerPath];
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: {
@@ -63,8 +61,13 @@ export function createStore(
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: context },
-        immutableCheck: { ignoredPaths },
-        serializableCheck: { ignoredPaths, ignoreActions: true },
+        // Immer freezes every slice, so a mutation throws without this check.
+        immutableCheck: false,
+        // This check walks the state on every action, and the cache holds thousands of chart points.
+        serializableCheck: {
+          ignoredPaths: [baseApi.reducerPath],
+          ignoreActions: true,
+        },
       })
         .prepend(actionListeners.middleware)
         .concat(baseApi.middleware),
