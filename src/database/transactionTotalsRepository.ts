@@ -10,7 +10,6 @@ import { createPlaceholders } from './sql';
 import { buildFilterCondition } from './transactionFilter';
 
 // TOTAL adds integers exactly, as SUM does, but gives 0 for no rows and does not fail beyond 64 bits.
-// Its argument must equal the expression in the index transactions_by_date.
 const NET_TOTAL =
   "TOTAL(IIF(type = 'income', converted_minor, -converted_minor))";
 const EXCLUDED_COUNT = 'COUNT(*) - COUNT(converted_minor)';
@@ -63,10 +62,9 @@ export async function selectDailyCashFlows(
   { startDate, endDate }: DateRange,
 ): Promise<DailyCashFlow[]> {
   // Parsing two JSON arrays is faster than the driver's conversion of thousands of rows.
-  // The cast keeps every digit, which SQLite's JSON does not for a REAL.
   const [row] = await connection.execute<{ dates: string; totals: string }>(
-    `SELECT json_group_array(date) AS dates, json_group_array(CAST(total AS INTEGER)) AS totals FROM (
-      SELECT date, ${NET_TOTAL} AS total FROM transactions WHERE date BETWEEN ? AND ? GROUP BY date ORDER BY date
+    `SELECT json_group_array(date) AS dates, json_group_array(net_minor) AS totals FROM (
+      SELECT date, net_minor FROM daily_cash_flows WHERE date BETWEEN ? AND ? ORDER BY date
     )`,
     [startDate, endDate],
   );

@@ -41,22 +41,24 @@ export function buildTrajectory(
   if (snapshots.length === 0) {
     return [];
   }
-  const snapshotsByDate = new Map(
-    snapshots.map(row => [row.date, row.netWorthMinor]),
-  );
-  const cashFlowsByDate = new Map(
-    cashFlows.map(row => [row.date, row.cashFlowMinor]),
-  );
+  const startDate = snapshots[0].date;
+  let snapshotIndex = 0;
+  let cashFlowIndex = cashFlows.filter(({ date }) => date < startDate).length;
   let netWorthMinor = 0;
-  return listDates(snapshots[0].date, endDate).map(date => {
-    const snapshotMinor = snapshotsByDate.get(date);
-    netWorthMinor =
-      snapshotMinor ??
-      requireSafeTotal(netWorthMinor + (cashFlowsByDate.get(date) ?? 0));
+  return listDates(startDate, endDate).map(date => {
+    if (cashFlows[cashFlowIndex]?.date === date) {
+      netWorthMinor += cashFlows[cashFlowIndex].cashFlowMinor;
+      cashFlowIndex += 1;
+    }
+    const hasSnapshot = snapshots[snapshotIndex]?.date === date;
+    if (hasSnapshot) {
+      netWorthMinor = snapshots[snapshotIndex].netWorthMinor;
+      snapshotIndex += 1;
+    }
     return {
       date,
-      netWorthMinor,
-      pointType: snapshotMinor === undefined ? 'estimate' : 'snapshot',
+      netWorthMinor: requireSafeTotal(netWorthMinor),
+      pointType: hasSnapshot ? 'snapshot' : 'estimate',
     };
   });
 }

@@ -12,6 +12,15 @@ const TEMPLATE_COLUMNS = `
   note TEXT NOT NULL,
   source TEXT NOT NULL`;
 
+const ADD_NEW_CASH_FLOW = `
+  INSERT INTO daily_cash_flows VALUES (NEW.date, IIF(NEW.type = 'income', 1, -1) * IFNULL(NEW.converted_minor, 0))
+  ON CONFLICT (date) DO UPDATE SET net_minor = net_minor + excluded.net_minor;`;
+
+const SUBTRACT_OLD_CASH_FLOW = `
+  UPDATE daily_cash_flows SET net_minor = net_minor - IIF(OLD.type = 'income', 1, -1) * IFNULL(OLD.converted_minor, 0)
+  WHERE date = OLD.date;
+  DELETE FROM daily_cash_flows WHERE date = OLD.date AND NOT EXISTS (SELECT 1 FROM transactions WHERE date = OLD.date);`;
+
 export const CREATE_LEDGER = [
   // One row: the currency of every converted_minor in the database.
   `CREATE TABLE ledger (
@@ -76,14 +85,22 @@ export const CREATE_LEDGER = [
   // The list's order, then every column that its filters and day totals read.
   `CREATE INDEX transactions_in_list_order
     ON transactions (date, created_at, id, search_text, type, category_id, converted_minor)`,
-  // The signed amount is stored in the index, so that daily totals need not compute it for every row.
-  `CREATE INDEX transactions_by_date
-    ON transactions (date, IIF(type = 'income', converted_minor, -converted_minor), type, converted_minor)`,
+  'CREATE INDEX transactions_by_date ON transactions (date, type, converted_minor)',
   'CREATE INDEX transactions_by_category ON transactions (category_id, date, converted_minor, type)',
   'CREATE INDEX transactions_by_currency ON transactions (currency, date)',
   'CREATE INDEX transactions_by_series ON transactions (series_id, occurrence_date) WHERE series_id IS NOT NULL',
   "CREATE INDEX transactions_unresolved ON transactions (currency, date) WHERE rate_status <> 'final'",
   'CREATE INDEX transactions_excluded ON transactions (date) WHERE converted_minor IS NULL',
+
+  // Each day's income minus expenses, so that the trajectory reads a row per day. Only the triggers write it.
+  `CREATE TABLE daily_cash_flows (
+    date TEXT PRIMARY KEY,
+    net_minor INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID`,
+  `CREATE TRIGGER transaction_inserted AFTER INSERT ON transactions BEGIN ${ADD_NEW_CASH_FLOW} END`,
+  `CREATE TRIGGER transaction_deleted AFTER DELETE ON transactions BEGIN ${SUBTRACT_OLD_CASH_FLOW} END`,
+  `CREATE TRIGGER transaction_updated AFTER UPDATE OF date, type, converted_minor ON transactions
+    BEGIN ${SUBTRACT_OLD_CASH_FLOW} ${ADD_NEW_CASH_FLOW} END`,
 
   `CREATE TABLE fx_rates (
     base TEXT NOT NULL,

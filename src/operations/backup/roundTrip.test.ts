@@ -159,10 +159,10 @@ test('a series that ends before the earliest supported date comes back', async (
   expect(listRows(await restoreOnNewPhone(source))).toEqual(listRows(source));
 });
 
-test('the backup has a table for each table of the database', async () => {
+test('the backup has a table for each table of records', async () => {
   const { services } = await createTestContext();
   const recordTables = Object.keys(dumpTables(services)).filter(
-    table => table !== 'ledger',
+    table => !['daily_cash_flows', 'ledger'].includes(table),
   );
 
   expect(BACKUP_TABLES).toHaveLength(recordTables.length);
