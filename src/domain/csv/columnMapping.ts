@@ -5,8 +5,8 @@ import {
   getAmountSign,
   isAmountText,
   listSymbolCurrencies,
-  normalizeAmountText,
 } from './amountText';
+import { getBalanceText } from './balanceText';
 import type { CategoryMatcher } from './categoryMatcher';
 import { getCell } from './csvRows';
 import { isDateText } from './dateText';
@@ -112,25 +112,28 @@ function isMalformedAmount(cell: string): boolean {
   return /^\W*\d[^%]*$/.test(cell) && !isDateText(cell);
 }
 
-/** Suggests a mapping for each column that has a value, other than the date and the note. */
+/** Suggests a mapping for each column that has a value, other than the date, the currency and the note. */
 export function suggestColumnMappings(
   { header, rows, columnIndexes }: CsvTable,
   matcher: CategoryMatcher,
   displayCurrency: string,
 ): ColumnMapping[] {
   return header.cells.flatMap((headerText, columnIndex) => {
-    const cells = rows
-      .map(row => getCell(row, columnIndex))
-      .filter(Boolean)
+    const sampleRows = rows
+      .filter(row => getCell(row, columnIndex))
       .slice(-SAMPLE_CELL_COUNT);
+    const cells = sampleRows.map(row => getCell(row, columnIndex));
     if (
       columnIndex === columnIndexes.date ||
+      columnIndex === columnIndexes.currency ||
       columnIndex === columnIndexes.note ||
       cells.length === 0
     ) {
       return [];
     }
-    const amountTexts = cells.map(normalizeAmountText).filter(isAmountText);
+    const amountTexts = sampleRows
+      .map(row => getBalanceText(row, columnIndex, columnIndexes.currency))
+      .filter(isAmountText);
     const { label, symbol } = splitHeader(
       headerText.normalize('NFKC').replace(/\s+/g, ' '),
     );

@@ -4,7 +4,12 @@ import { isDateText } from './dateText';
 import { EXPORT_HEADERS, type RecordType } from './exportFormat';
 import type { FileProblem } from './importProblems';
 import { parseKind, RECORD_TYPE_BY_KIND } from './kinds';
-import { FIELD_NAMES, normalizeWords, type Field } from './vocabulary';
+import {
+  DEBIT_CREDIT_NAMES,
+  FIELD_NAMES,
+  normalizeWords,
+  type Field,
+} from './vocabulary';
 
 /** A `spreadsheet` has one row per date and one column per account; the other two are the export formats. */
 export type CsvFormat = RecordType | 'spreadsheet';
@@ -70,11 +75,14 @@ function findColumnIndexes({ cells }: CsvRow): Record<Field, number> {
 }
 
 /** Whether the columns describe one record per row. A bank statement does, and must not pass for balances. */
-function hasRecordColumns({
-  amount,
-  category,
-}: Record<Field, number>): boolean {
-  return amount >= 0 || category >= 0;
+function hasRecordColumns(header: CsvRow): boolean {
+  const { amount, category } = findColumnIndexes(header);
+  const names = header.cells.map(normalizeWords);
+  return (
+    amount >= 0 ||
+    category >= 0 ||
+    DEBIT_CREDIT_NAMES.some(pair => pair.every(name => names.includes(name)))
+  );
 }
 
 function isNamedHeader(row: CsvRow): boolean {
@@ -104,7 +112,7 @@ function findLayout(rows: CsvRow[], delimiter: string): CsvLayout | null {
   }
   const dataRows = rows.slice(rows.indexOf(header) + 1);
   const columnIndexes = findColumnIndexes(header);
-  if (!hasRecordColumns(columnIndexes)) {
+  if (!hasRecordColumns(header)) {
     const hasNamedDates = dataRows.some(row =>
       isDateText(getCell(row, columnIndexes.date)),
     );

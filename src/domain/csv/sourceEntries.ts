@@ -1,4 +1,5 @@
 import { normalizeAmountText } from './amountText';
+import { getBalanceText } from './balanceText';
 import type { CategoryMatcher } from './categoryMatcher';
 import type { ColumnMapping } from './columnMapping';
 import { getCell, type CsvRow } from './csvRows';
@@ -66,7 +67,7 @@ function createSpreadsheetReader(
           columnIndex,
           dateText: getCell(row, columnIndexes.date),
           kindText: category.kind,
-          amountText: normalizeAmountText(getCell(row, columnIndex)),
+          amountText: getBalanceText(row, columnIndex, columnIndexes.currency),
           currencyText: currency,
           categoryName: category.name,
           label,

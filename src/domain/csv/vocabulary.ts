@@ -49,6 +49,18 @@ export const FIELD_NAMES = {
 
 export type Field = keyof typeof FIELD_NAMES;
 
+/** The pairs of headers under which a bank statement splits its amounts. */
+export const DEBIT_CREDIT_NAMES = [
+  ['debit', 'credit'],
+  ['debit amount', 'credit amount'],
+  ['money out', 'money in'],
+  ['paid out', 'paid in'],
+  ['withdrawals', 'deposits'],
+  ['soll', 'haben'],
+  ['debe', 'haber'],
+  ['cargo', 'abono'],
+];
+
 export const KIND_PATTERNS: Record<CategoryKind, RegExp> = {
   asset: /^(assets?|verm(ö|oe)gen(swert)?|activos?|actifs?)$/i,
   liability:

@@ -133,6 +133,24 @@ test.each([
   expect(problems).toMatchObject([{ lineNumber: 3, cause }]);
 });
 
+describe("a spreadsheet's currency column", () => {
+  const LINES = ['Date,Cash,Currency', '2024-01-31,1,USD', '2024-02-29,2,USD'];
+
+  test('gives the balances their currency', async () => {
+    expect(await planLines(context, LINES)).toMatchObject({
+      entries: [{ currency: 'USD' }, { currency: 'USD' }],
+    });
+  });
+
+  test('makes a row in another currency a bad row', async () => {
+    expect(
+      await planLines(context, [...LINES, '2024-03-31,3,GBP']),
+    ).toMatchObject({
+      problems: [{ lineNumber: 4, cause: 'currencyMismatch' }],
+    });
+  });
+});
+
 test('a snapshot with a bad row is left out whole', async () => {
   const plan = await planLines(context, [
     SNAPSHOT_HEADER,

@@ -71,6 +71,14 @@ describe('a refused file', () => {
       },
     ],
     [
+      'the debit and credit columns of a bank statement',
+      ['Date,Description,Debit,Credit,Balance', '2024-01-31,Bakery,4.20,,100'],
+      {
+        cause: 'missingColumns',
+        columnNames: ['type', 'amount', 'currency', 'category'],
+      },
+    ],
+    [
       'a second table with other columns',
       [
         'Date,Cash,Loans',
