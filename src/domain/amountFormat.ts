@@ -12,7 +12,7 @@ import {
 type AmountPrecision = 'exact' | 'whole';
 
 /** `always` also marks a positive value. Zero never has a sign. */
-type SignDisplay = 'negative' | 'always';
+export type SignDisplay = 'negative' | 'always';
 
 export interface AmountFormatOptions {
   precision?: AmountPrecision;
