@@ -49,25 +49,28 @@ export function Banner({
         </AppText>
       </View>
       {action && (
-        <Touchable
-          aria-label={action.label}
-          aria-busy={isRunning}
-          onPress={runAction}
-          style={styles.action}
-        >
-          {isRunning ? (
-            <ActivityIndicator aria-hidden color={colors[foreground]} />
-          ) : (
-            <AppText
-              variant="caption"
-              weight="bold"
-              color={foreground}
-              align="right"
-            >
-              {action.label}
-            </AppText>
-          )}
-        </Touchable>
+        // Yoga ignores the top margin of a direct child of a wrapping row.
+        <View>
+          <Touchable
+            aria-label={action.label}
+            aria-busy={isRunning}
+            onPress={runAction}
+            style={styles.action}
+          >
+            {isRunning ? (
+              <ActivityIndicator aria-hidden color={colors[foreground]} />
+            ) : (
+              <AppText
+                variant="caption"
+                weight="bold"
+                color={foreground}
+                align="right"
+              >
+                {action.label}
+              </AppText>
+            )}
+          </Touchable>
+        </View>
       )}
     </View>
   );
