@@ -9,7 +9,11 @@ import {
 import { selectNearestRates } from '../database/fxRateRepository';
 import { selectDisplayCurrency } from '../database/ledgerRepository';
 import type { CalendarDate } from '../domain/calendarDate';
-import { groupBy, removeDuplicates } from '../domain/collections';
+import {
+  groupBy,
+  removeDuplicates,
+  splitIntoBatches,
+} from '../domain/collections';
 import {
   applyRate,
   resolveRate,
@@ -19,6 +23,7 @@ import {
   type RateKey,
 } from '../domain/exchangeRate';
 import type { SqlConnection } from '../services/database';
+import { BATCH_SIZE, yieldToEventLoop } from './progress';
 
 /** Answers for the keys that it was loaded with. */
 export interface RateResolver {
@@ -104,11 +109,14 @@ export async function reconvertUnresolvedAmounts(
   currency: string,
 ): Promise<void> {
   for (const table of AMOUNT_TABLES) {
-    await reconvertAmounts(
-      connection,
-      table,
-      await selectUnresolvedAmounts(connection, table, currency),
-    );
+    // After an import, these can be most of the ledger.
+    const amounts = await selectUnresolvedAmounts(connection, table, currency);
+    for (const batch of splitIntoBatches(amounts, BATCH_SIZE)) {
+      await reconvertAmounts(connection, table, batch);
+      if (batch.length === BATCH_SIZE) {
+        await yieldToEventLoop();
+      }
+    }
   }
 }
 

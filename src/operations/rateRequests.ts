@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { upsertRates } from '../database/fxRateRepository';
-import { countDaysBetween, type CalendarDate } from '../domain/calendarDate';
+import { addDays, type CalendarDate } from '../domain/calendarDate';
 import { groupBy, removeDuplicates } from '../domain/collections';
 import { shouldRequestRate, type RateKey } from '../domain/exchangeRate';
 import {
@@ -26,6 +26,18 @@ interface RateRequest {
   dates: CalendarDate[];
 }
 
+/** Compares strings, since a `Date` for each of thousands of `sortedDates` is slow. */
+function splitIntoHistoryRanges(sortedDates: CalendarDate[]): CalendarDate[][] {
+  const endDate = addDays(sortedDates[0], MAX_HISTORY_DAY_COUNT - 1);
+  const splitIndex = sortedDates.findIndex(date => date > endDate);
+  return splitIndex === -1
+    ? [sortedDates]
+    : [
+        sortedDates.slice(0, splitIndex),
+        ...splitIntoHistoryRanges(sortedDates.slice(splitIndex)),
+      ];
+}
+
 /** One request per currency, unless its dates span more than the server accepts. */
 function planRequests(quote: string, keys: RateKey[]): RateRequest[] {
   return [...groupBy(keys, key => key.currency)].flatMap(
@@ -33,10 +45,11 @@ function planRequests(quote: string, keys: RateKey[]): RateRequest[] {
       const allDates = removeDuplicates(
         currencyKeys.map(key => key.date),
       ).sort();
-      const ranges = groupBy(allDates, date =>
-        Math.floor(countDaysBetween(allDates[0], date) / MAX_HISTORY_DAY_COUNT),
-      );
-      return [...ranges.values()].map(dates => ({ base, quote, dates }));
+      return splitIntoHistoryRanges(allDates).map(dates => ({
+        base,
+        quote,
+        dates,
+      }));
     },
   );
 }

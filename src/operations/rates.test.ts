@@ -6,7 +6,7 @@ import {
   getTransaction,
 } from '../../dev/testing/ledgerBuilders';
 import { getCurrentNetWorth } from './netWorth';
-import { yieldToEventLoop } from './progress';
+import { BATCH_SIZE, yieldToEventLoop } from './progress';
 import {
   deleteManualRate,
   refreshRates,
@@ -14,7 +14,7 @@ import {
   saveManualRate,
 } from './rates';
 import { getTransactionTotals } from './transactionQueries';
-import { updateTransaction } from './transactions';
+import { addTransactions, updateTransaction } from './transactions';
 
 const HOUR_MS = 3_600_000;
 
@@ -90,6 +90,18 @@ describe('resolvePendingRates', () => {
 
     expect(await getCurrentNetWorth(context)).toMatchObject({
       netWorthMinor: 89_100,
+      excludedCount: 0,
+    });
+  });
+
+  test('repairs more amounts than one batch holds', async () => {
+    const expense = buildExpense({ amountMinor: 1000, currency: 'USD' });
+    await addTransactions(context, Array(BATCH_SIZE + 1).fill(expense));
+    api.setRate({ base: 'USD', quote: 'EUR', rate: 0.9 });
+
+    await resolvePendingRates(context);
+
+    expect(await getTransactionTotals(context, {})).toMatchObject({
       excludedCount: 0,
     });
   });
