@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -36,7 +38,15 @@ export function EmptyDashboard(): ReactElement {
           />
         </EmptyState>
       </Card>
-      <PrivacyNote />
+      <View>
+        <Button
+          variant="text"
+          icon={History}
+          label={t('backup.empty.title')}
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <PrivacyNote />
+      </View>
     </>
   );
 }
