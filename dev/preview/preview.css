@@ -34,6 +34,11 @@ body {
 .phone textarea {
   field-sizing: content;
 }
+/* A covered screen keeps its layout on a phone. With a size of zero, its list would render every row. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 .panel {
   display: none;
 }
