@@ -30,6 +30,10 @@ body {
 .phone :is(input, textarea) {
   outline: none;
 }
+/* A phone tints a selection and keeps the color of its text. */
+.phone ::selection {
+  background: rgb(128 128 128 / 30%);
+}
 /* A multiline input grows with its text on a phone. */
 .phone textarea {
   field-sizing: content;

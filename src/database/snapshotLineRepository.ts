@@ -13,6 +13,10 @@ import {
 } from './conversionRepository';
 import { insertRows, type ColumnValues } from './sql';
 
+export interface LineFilter extends Partial<DateRange> {
+  categoryId?: string;
+}
+
 const COLUMNS: ColumnValues<SnapshotLineRecord & StoredConversion> = {
   id: line => line.id,
   snapshot_id: line => line.snapshotId,
@@ -57,12 +61,13 @@ export async function selectCategoryBalances(
 
 export function selectExcludedLineGroups(
   connection: SqlConnection,
-  { startDate = MIN_DATE, endDate = MAX_DATE }: Partial<DateRange>,
+  { startDate = MIN_DATE, endDate = MAX_DATE, categoryId }: LineFilter,
 ): Promise<ExcludedGroup[]> {
   return connection.execute(
     `SELECT ${EXCLUDED_GROUP_FIELDS} FROM snapshot_lines JOIN snapshots ON snapshots.id = snapshot_id
-    WHERE converted_minor IS NULL AND date BETWEEN ? AND ? GROUP BY currency, reason`,
-    [startDate, endDate],
+    WHERE converted_minor IS NULL AND date BETWEEN ? AND ? AND category_id = COALESCE(?, category_id)
+    GROUP BY currency, reason`,
+    [startDate, endDate, categoryId ?? null],
   );
 }
 

@@ -202,6 +202,8 @@ describe('getExclusions', () => {
     [{ transactions: {}, snapshots: {} }, ['GBP', 'USD']],
     [{ transactions: { endDate: '2026-11-30' } }, []],
     [{ snapshots: { startDate: '2026-12-01' } }, []],
+    [{ snapshots: { categoryId: 'asset-savings' } }, ['USD']],
+    [{ snapshots: { categoryId: 'asset-cash' } }, []],
   ])('scope %j lacks %j', async (scope, currencies) => {
     expect(await getExclusions(context, scope)).toMatchObject({ currencies });
   });

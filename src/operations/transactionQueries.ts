@@ -1,4 +1,7 @@
-import { selectExcludedLineGroups } from '../database/snapshotLineRepository';
+import {
+  selectExcludedLineGroups,
+  type LineFilter,
+} from '../database/snapshotLineRepository';
 import { selectTransactions } from '../database/transactionRepository';
 import {
   selectCashFlowTotals,
@@ -45,7 +48,7 @@ export interface PeriodCashFlowsQuery {
 /** What a screen totals. `{}` selects all of a kind, and an absent kind is not counted. */
 export interface ExclusionScope {
   transactions?: TransactionFilter;
-  snapshots?: Partial<DateRange>;
+  snapshots?: LineFilter;
 }
 
 /** A transaction enters the list and the totals on its date. */

@@ -32,7 +32,7 @@ export interface LineChartCardProps
   action?: ReactNode;
 }
 
-const DATE_AXIS_HEIGHT = 22;
+const DATE_AXIS_HEIGHT = 24;
 
 export function LineChartCard({
   title,

@@ -9,6 +9,9 @@ export interface TrajectoryLineProps {
   layout: PlotLayout;
 }
 
+/** Smaller dots are too close for a dash to fit between them, and the two patterns would interfere. */
+const MIN_DASHED_DOT_RADIUS = 1.5;
+
 /** A dashed line through evenly spaced points, and the area below it. */
 export function TrajectoryLine({ layout }: TrajectoryLineProps): ReactElement {
   const { colors } = useTheme();
@@ -37,7 +40,9 @@ export function TrajectoryLine({ layout }: TrajectoryLineProps): ReactElement {
       curveType={CurveType.QUADRATIC}
       color={colors.chartLine}
       thickness={2}
-      strokeDashArray={[4, 5]}
+      strokeDashArray={
+        layout.dotRadius < MIN_DASHED_DOT_RADIUS ? undefined : [4, 5]
+      }
       strokeLinecap="round"
       areaChart
       areaGradientId={gradientId}

@@ -40,10 +40,15 @@ export function CategoryDetailScreen({
   const { getCategoryName } = useFormatter();
   const editCategory = useCategoryEditor();
   const { restoreCategory } = useCategoryActions();
-  const category = useListCategoriesWithUsageQuery().data?.find(
-    ({ id }) => id === categoryId,
-  );
-  const query = useGetCategoryHistoryQuery(categoryId);
+  const categoriesQuery = useListCategoriesWithUsageQuery();
+  const historyQuery = useGetCategoryHistoryQuery(categoryId);
+  const category = categoriesQuery.data?.find(({ id }) => id === categoryId);
+  const query = {
+    data: category && historyQuery.data,
+    isError: categoriesQuery.isError || historyQuery.isError,
+    refetch: () =>
+      Promise.all([categoriesQuery.refetch(), historyQuery.refetch()]),
+  };
   const [range, setRange] = useState<ChartRange>('year');
   const points = useMemo(
     () => selectBalancePoints(query.data?.points ?? [], range),
@@ -72,7 +77,7 @@ export function CategoryDetailScreen({
           )
         }
       />
-      {query.isLoading && <HeadlineSkeleton />}
+      {!query.data && !query.isError && <HeadlineSkeleton />}
       {category && points.length > 0 && (
         <CategoryHeadline category={category} points={points} />
       )}

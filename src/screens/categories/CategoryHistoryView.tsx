@@ -35,7 +35,6 @@ export function CategoryHistoryView({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const updateBalances = useUpdateBalances();
-  const firstIncomplete = history.points.find(point => point.excludedCount > 0);
   const latestBalance = history.points.at(-1);
 
   if (!latestBalance) {
@@ -60,11 +59,7 @@ export function CategoryHistoryView({
   return (
     <>
       <BalanceChart title={t('categories.detail.history')} {...chartProps} />
-      {firstIncomplete && (
-        <ExclusionBanner
-          scope={{ snapshots: { startDate: firstIncomplete.date } }}
-        />
-      )}
+      <ExclusionBanner scope={{ snapshots: { categoryId: category.id } }} />
       <Section
         title={t('categories.detail.holdings')}
         accessory={
