@@ -8,7 +8,8 @@ import type { CategorySegment } from '../../components/charts/useCategorySegment
 import { IncompleteTag } from '../../components/IncompleteTag';
 import { Touchable } from '../../components/Touchable';
 import type { CategoryTotal } from '../../domain/cashFlow';
-import { radii, spacing } from '../../styles/tokens';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
+import { radii, sizes, spacing } from '../../styles/tokens';
 
 export interface CategoryBarProps {
   segment: CategoryTotal & CategorySegment;
@@ -17,19 +18,23 @@ export interface CategoryBarProps {
   onPress(): void;
 }
 
+/** Below this `useScaledWidth`, the name needs the badge's room. */
+const MIN_WIDTH_WITH_BADGE = 340;
+
 export function CategoryBar({
   segment: { category, fill, shareText, hasTotal, totalMinor, excludedCount },
   fraction,
   onPress,
 }: CategoryBarProps): ReactElement {
   const { t } = useTranslation();
+  const hasBadge = useScaledWidth() >= MIN_WIDTH_WITH_BADGE;
   return (
     <Touchable
       accessibilityHint={t('analytics.spending.showTransactions')}
       onPress={onPress}
       style={styles.row}
     >
-      <CategoryBadge category={category} size={36} />
+      {hasBadge && <CategoryBadge category={category} size={36} />}
       <View style={styles.content}>
         <View style={styles.figures}>
           <View style={styles.label}>
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    minHeight: sizes.touchTarget,
     paddingVertical: 7,
   },
   content: { flex: 1, gap: spacing.xxs },

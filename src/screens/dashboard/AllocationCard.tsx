@@ -10,6 +10,7 @@ import { IncompleteTag } from '../../components/IncompleteTag';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import type { KindAllocation } from '../../domain/allocation';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { radii, spacing } from '../../styles/tokens';
 
 export interface AllocationCardProps {
@@ -18,12 +19,16 @@ export interface AllocationCardProps {
   isLiability: boolean;
 }
 
+/** Below this `useScaledWidth`, the name needs the badge's room. */
+const MIN_WIDTH_WITH_BADGE = 295;
+
 export function AllocationCard({
   title,
   allocation,
   isLiability,
 }: AllocationCardProps): ReactElement {
   const navigation = useNavigation();
+  const hasBadge = useScaledWidth() >= MIN_WIDTH_WITH_BADGE;
   const segments = useCategorySegments(allocation.categories);
 
   const header = (
@@ -55,7 +60,7 @@ export function AllocationCard({
       {segments.map(({ categoryId, category, changeMinor, ...segment }) => (
         <ListRow
           key={categoryId}
-          leading={<CategoryBadge category={category} />}
+          leading={hasBadge && <CategoryBadge category={category} />}
           title={category.displayName}
           subtitle={segment.hasTotal ? segment.shareText : undefined}
           tags={segment.excludedCount > 0 && <IncompleteTag />}

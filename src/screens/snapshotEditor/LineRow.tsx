@@ -12,6 +12,7 @@ import {
 } from '../../domain/snapshotDraftLine';
 import { useCategories } from '../../hooks/useCategories';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import type { LiveRates } from '../../store/useRates';
 import { sizes, spacing } from '../../styles/tokens';
 import { useDraftSelector } from './draftStore';
@@ -38,6 +39,9 @@ interface LineContentProps extends LineRowProps {
 /** With less room than this for the name, the amount wraps onto its own line. */
 const MIN_NAME_WIDTH = 116;
 
+/** Below this `useScaledWidth`, the name needs the badge's room. */
+const MIN_WIDTH_WITH_BADGE = 384;
+
 function LineContent({
   line,
   rates,
@@ -49,6 +53,7 @@ function LineContent({
   const { t } = useTranslation();
   const { formatAmountError } = useFormatter();
   const { fontScale } = useWindowDimensions();
+  const hasBadge = useScaledWidth() >= MIN_WIDTH_WITH_BADGE;
   const { rowRef, isFocused, setIsFocused } = useRowFocus(fieldFocus);
   const numberFormat = useDraftSelector(draft => draft.numberFormat);
   const category = useCategories().getCategory(line.categoryId);
@@ -69,7 +74,7 @@ function LineContent({
           onPress={actions.editDetails}
           style={[styles.details, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
         >
-          <CategoryBadge category={category} size={36} />
+          {hasBadge && <CategoryBadge category={category} size={36} />}
           <View style={styles.names}>
             <AppText weight="medium" numberOfLines={2}>
               {name}
@@ -139,7 +144,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.xs,
   },
   names: { flex: 1 },
 });

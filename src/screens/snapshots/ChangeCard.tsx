@@ -16,6 +16,7 @@ import type { Exclusions } from '../../domain/exclusions';
 import type { SnapshotDetail } from '../../domain/snapshotChange';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../styles/tokens';
+import { ChangeRow } from './ChangeRow';
 import { Waterfall } from './Waterfall';
 
 export interface ChangeCardProps {
@@ -81,18 +82,20 @@ export function ChangeCard({
   const dateRange = { startDate: addDays(previousDate, 1), endDate: date };
   return (
     <Card style={styles.card}>
-      <View style={styles.titleRow}>
-        <AppText role="heading" weight="semiBold" style={styles.title}>
-          {t('snapshots.change.title', { date: formatDate(previousDate) })}
-        </AppText>
+      <ChangeRow
+        role="heading"
+        weight="semiBold"
+        label={t('snapshots.change.title', { date: formatDate(previousDate) })}
+      >
         {changeMinor !== null && (
           <ChangeText
             amountMinor={changeMinor}
             precision="exact"
-            variant="emphasis"
+            variant="body"
+            weight="bold"
           />
         )}
-      </View>
+      </ChangeRow>
       {breakdown ? (
         <>
           <Waterfall breakdown={breakdown} isExplained={isExplained} />
@@ -128,14 +131,6 @@ export function ChangeCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
-  },
-  title: { flexGrow: 1, flexShrink: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

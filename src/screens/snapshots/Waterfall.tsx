@@ -5,8 +5,9 @@ import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import type { ChangeBreakdown } from '../../domain/snapshotChange';
 import { buildWaterfall } from '../../domain/waterfall';
-import { radii, spacing } from '../../styles/tokens';
+import { radii } from '../../styles/tokens';
 import { createThemedStyles, useTheme } from '../../styles/useTheme';
+import { ChangeRow } from './ChangeRow';
 
 export interface WaterfallProps {
   breakdown: ChangeBreakdown;
@@ -40,17 +41,14 @@ export function Waterfall({
         const { fill } = categoryColors[amountMinor < 0 ? 'coral' : color];
         return (
           <View key={name} accessible style={styles.part}>
-            <View style={styles.labelRow}>
-              <AppText style={styles.label}>
-                {t(`snapshots.change.parts.${name}`)}
-              </AppText>
+            <ChangeRow label={t(`snapshots.change.parts.${name}`)}>
               <AmountText
                 amountMinor={amountMinor}
                 sign="always"
                 variant="body"
                 weight="semiBold"
               />
-            </View>
+            </ChangeRow>
             <View aria-hidden style={styles.track}>
               <View style={{ flex: offset }} />
               {amountMinor !== 0 && (
@@ -74,14 +72,6 @@ export function Waterfall({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   part: { gap: 6 },
-  labelRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
-  },
-  label: { flexGrow: 1, flexBasis: 148 },
   track: {
     height: BAR_HEIGHT,
     flexDirection: 'row',

@@ -3,19 +3,19 @@ export const onboarding = {
   privacyNote: 'No account. Stored on your phone.',
   welcome: {
     title: 'Know what you’re worth, every day',
-    message: 'Net worth and spending, together in one place.',
+    message: 'Net worth and spending, in one place.',
     start: 'Get started',
     snapshots: {
       title: 'Take a snapshot',
-      message: 'What you own and owe, on one day',
+      message: 'What you own and owe today',
     },
     estimates: {
       title: 'See the days between',
-      message: 'Income and spending join the dots',
+      message: 'Transactions join the dots',
     },
     currencies: {
       title: 'Use any currency',
-      message: 'Over 150, converted at each day’s rate',
+      message: 'Over 150, at each day’s rate',
     },
   },
   formats: {
