@@ -11,6 +11,7 @@ import {
   type DraftLine,
 } from '../../domain/snapshotDraftLine';
 import { useCategories } from '../../hooks/useCategories';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScaledWidth } from '../../hooks/useScaledWidth';
 import type { LiveRates } from '../../store/useRates';
@@ -39,7 +40,7 @@ interface LineContentProps extends LineRowProps {
 /** With less room than this for the name, the amount wraps onto its own line. */
 const MIN_NAME_WIDTH = 116;
 
-/** Below this `useScaledWidth`, the name needs the badge's room. */
+/** Below this `useScaledWidth`, the name needs the badge's room, unless it has a line of its own. */
 const MIN_WIDTH_WITH_BADGE = 384;
 
 function LineContent({
@@ -53,7 +54,8 @@ function LineContent({
   const { t } = useTranslation();
   const { formatAmountError } = useFormatter();
   const { fontScale } = useWindowDimensions();
-  const hasBadge = useScaledWidth() >= MIN_WIDTH_WITH_BADGE;
+  const { isNarrow } = useCompactDisplay();
+  const hasBadge = useScaledWidth() >= MIN_WIDTH_WITH_BADGE || isNarrow;
   const { rowRef, isFocused, setIsFocused } = useRowFocus(fieldFocus);
   const numberFormat = useDraftSelector(draft => draft.numberFormat);
   const category = useCategories().getCategory(line.categoryId);

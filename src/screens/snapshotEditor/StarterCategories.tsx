@@ -60,8 +60,6 @@ export function StarterCategories({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   button: {
-    flexGrow: 1,
-    minWidth: '48.5%',
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -73,5 +71,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexShrink: 1 },
 }));

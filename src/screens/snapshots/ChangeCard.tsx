@@ -13,6 +13,7 @@ import { Pill } from '../../components/Pill';
 import { useRateSheet } from '../../components/rates/useRateSheet';
 import { addDays } from '../../domain/calendarDate';
 import type { Exclusions } from '../../domain/exclusions';
+import { NO_BREAK_SPACE } from '../../domain/numberFormat';
 import type { SnapshotDetail } from '../../domain/snapshotChange';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../styles/tokens';
@@ -85,7 +86,9 @@ export function ChangeCard({
       <ChangeRow
         role="heading"
         weight="semiBold"
-        label={t('snapshots.change.title', { date: formatDate(previousDate) })}
+        label={t('snapshots.change.title', {
+          date: formatDate(previousDate).replaceAll(' ', NO_BREAK_SPACE),
+        })}
       >
         {changeMinor !== null && (
           <ChangeText
