@@ -144,7 +144,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: { flex: 1 },
+  // With `flex: 1`, Yoga keeps the height of the first, unconstrained layout as a minimum.
+  content: { flexGrow: 1, flexShrink: 1 },
   header: {
     gap: spacing.sm,
     paddingVertical: spacing.xs,
