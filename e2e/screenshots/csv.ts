@@ -18,7 +18,7 @@ const SPREADSHEET = [
 
 test('CSV export', async ({ app, t, captureScreen }) => {
   await app.launch({ scenario: 'demo' });
-  await app.pressButton(t('dashboard.header.settings'));
+  await app.pressButton(t('settings.title'));
   await app.setSwitches({ database: 'slowReads' });
   await app.pressButton(t('csvExport.title'));
   await captureScreen('csv-export-loading');

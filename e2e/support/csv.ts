@@ -5,13 +5,13 @@ import type { AppDriver } from './AppDriver';
 const english = createI18n('en', '1,234.56').t;
 
 export async function openCsvExport(app: AppDriver, t = english) {
-  await app.pressButton(t('dashboard.header.settings'));
+  await app.pressButton(t('settings.title'));
   await app.pressButton(t('csvExport.title'));
   await app.waitForAnimations();
 }
 
 export async function openCsvImport(app: AppDriver, t = english) {
-  await app.pressButton(t('dashboard.header.settings'));
+  await app.pressButton(t('settings.title'));
   await app.pressButton(t('csvImport.introduction.title'));
 }
 
