@@ -88,23 +88,23 @@ export function TransactionRow({
     transaction;
 
   const title = transaction.note || category.displayName;
+  const subtitle =
+    title === category.displayName ? undefined : category.displayName;
   const isConverted =
     typeof convertedMinor === 'number' && currency !== displayCurrency;
   const magnitudeMinor = isConverted ? convertedMinor : amountMinor;
   const tags = listTags(transaction, today, t).map(tag => (
     <Tag key={tag.label} {...tag} />
   ));
-  // Beside the amount on a narrow phone, a tag would shrink until it is unreadable.
-  const hasTagLine = isNarrow && tags.length > 0;
+  // Beside the amount, a narrow phone has room for either the subtitle or one tag.
+  const hasTagLine = isNarrow && tags.length > (subtitle ? 0 : 1);
 
   return (
     <ListRow
       {...rowProps}
       leading={<CategoryBadge category={category} size={BADGE_SIZE} />}
       title={title}
-      subtitle={
-        title === category.displayName ? undefined : category.displayName
-      }
+      subtitle={subtitle}
       tags={!hasTagLine && tags}
       footer={hasTagLine && <View style={styles.tagLine}>{tags}</View>}
       trailing={

@@ -40,3 +40,9 @@ export function toOperationError(error: unknown): OperationError {
   }
   return { name, code: 'unexpected', message: String(error) };
 }
+
+/** A refused request would be refused again, unless it only exceeded the limit per minute. */
+export function isRetryable(error: unknown): boolean {
+  const { code, serverCode } = toOperationError(error);
+  return code !== 'refused' || serverCode === 'minute_limit_reached';
+}

@@ -29,8 +29,16 @@ export interface CategoryTileProps extends Omit<
 }
 
 const BADGE_SIZE = 46;
-/** A longer label would shrink until it is unreadable, so it wraps instead. */
-const MAX_SINGLE_LINE_LENGTH = 15;
+/** A longer line would shrink until it is unreadable, so it is truncated instead. */
+const MAX_LINE_LENGTH = 15;
+
+/** Breaks a long `label` at its first space. Automatic wrapping would also break inside a word that is wider than the tile. */
+function splitLabel(label: string): string[] {
+  const spaceIndex = label.indexOf(' ');
+  return label.length > MAX_LINE_LENGTH && spaceIndex > 0
+    ? [label.slice(0, spaceIndex), label.slice(spaceIndex + 1)]
+    : [label];
+}
 
 function Tile({
   badge,
@@ -43,7 +51,6 @@ function Tile({
   const styles = useStyles();
   const { haptics } = useServices();
   const { isNarrow } = useCompactDisplay();
-  const isSingleLine = label.length <= MAX_SINGLE_LINE_LENGTH;
   return (
     <Touchable
       {...accessibilityProps}
@@ -57,16 +64,18 @@ function Tile({
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         {badge}
       </View>
-      <AppText
-        variant={isSingleLine && !isNarrow ? 'caption' : 'label'}
-        weight={isSelected ? 'bold' : 'regular'}
-        align="center"
-        shrinkToFit={isSingleLine}
-        numberOfLines={isSingleLine ? 1 : 2}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {splitLabel(label).map((line, index) => (
+        <AppText
+          key={index}
+          variant={isNarrow ? 'label' : 'caption'}
+          weight={isSelected ? 'bold' : 'regular'}
+          shrinkToFit={line.length <= MAX_LINE_LENGTH}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {line}
+        </AppText>
+      ))}
       {caption !== undefined && (
         <AppText variant="label" color="textSecondary" shrinkToFit>
           {caption}

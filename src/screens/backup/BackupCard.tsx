@@ -1,5 +1,5 @@
-import History from 'lucide-react-native/icons/history';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import History from 'lucide-react-native/icons/history';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,7 @@ export function BackupCard({
         message={isEmpty ? t('backup.empty.message') : t('backup.message')}
       >
         {runningTask ? (
-          <View style={[styles.progress, !isEmpty && styles.twoButtonsHigh]}>
+          <View style={[styles.progress, !isEmpty && styles.tallProgress]}>
             <ProgressBar
               label={t(`backup.progress.${runningTask.name}`)}
               fraction={runningTask.progress}
@@ -69,6 +69,7 @@ export function BackupCard({
 }
 
 const styles = StyleSheet.create({
+  // The progress bar takes the height of the buttons that it replaces.
   progress: { minHeight: sizes.button, justifyContent: 'center' },
-  twoButtonsHigh: { minHeight: 2 * sizes.button + spacing.sm },
+  tallProgress: { minHeight: 2 * sizes.button + spacing.sm },
 });

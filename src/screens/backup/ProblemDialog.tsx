@@ -1,7 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconBadge } from '../../components/IconBadge';
 import { Dialog } from '../../components/overlays/Dialog';
@@ -52,7 +52,7 @@ export function ProblemDialog({
         </>
       }
     >
-      <Banner tone="neutral" message={t('backup.problems.unchanged')} />
+      <AppText weight="medium">{t('backup.problems.unchanged')}</AppText>
     </Dialog>
   );
 }

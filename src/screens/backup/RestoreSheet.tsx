@@ -9,9 +9,8 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import { SheetBody } from '../../components/overlays/SheetBody';
 import { isLedgerEmpty } from '../../domain/backup/backupContents';
-import { getToday } from '../../domain/calendarDate';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useServices } from '../../hooks/useServices';
+import { useLocalDate } from '../../hooks/useLocalDate';
 import { LANGUAGE_NAMES } from '../../i18n/translations';
 import type { RestorePreview } from '../../operations/backup/restoreBackup';
 import { spacing } from '../../styles/tokens';
@@ -27,10 +26,10 @@ export function RestoreSheet({
   onConfirm,
 }: RestoreSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const getLocalDate = useLocalDate();
   const { formatDate } = useFormatter();
   const { displayCurrency, language } = backup.settings;
-  const date = getToday(new Date(backup.createdAt), clock.getTimeZone());
+  const date = getLocalDate(backup.createdAt);
   const isReplacing = !isLedgerEmpty(currentCounts);
   const warnings = [
     t('backup.preview.warning'),

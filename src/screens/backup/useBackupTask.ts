@@ -13,7 +13,7 @@ export interface RunningTask {
   progress: number;
 }
 
-/** Runs `task`, and offers Retry when it fails. Resolves with `null` when the user gives up. */
+/** Runs `task`, and offers Retry when it fails. Resolves with `null` when the user cancels. */
 export type RunTask = <Result>(
   name: TaskName,
   task: (onProgress: ProgressListener) => Promise<Result>,

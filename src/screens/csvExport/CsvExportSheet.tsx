@@ -1,4 +1,8 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Layers from 'lucide-react-native/icons/layers';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Share from 'lucide-react-native/icons/share';
+import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
@@ -25,6 +29,7 @@ export function CsvExportSheet(): ReactElement {
             ) : (
               <EmptyState
                 icon={FileSpreadsheet}
+                ringIcons={[Layers, ReceiptText, Table, Share]}
                 title={t('csvExport.empty.title')}
                 message={t('csvExport.empty.message')}
               />

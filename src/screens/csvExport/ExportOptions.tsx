@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
+import { FailureBanner } from '../../components/FailureBanner';
 import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
@@ -30,15 +30,15 @@ export function ExportOptions({ counts }: ExportOptionsProps): ReactElement {
   const dispatch = useAppDispatch();
   const { language } = useAppSelector(selectSettings);
   const [progress, setProgress] = useState<number | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failedType, setFailedType] = useState<RecordType | null>(null);
 
   async function shareRecords(recordType: RecordType): Promise<void> {
-    setHasFailed(false);
+    setFailedType(null);
     setProgress(0);
     const result = await dispatch(
       shareCsvExport({ recordType, language, onProgress: setProgress }),
     );
-    setHasFailed(shareCsvExport.rejected.match(result));
+    setFailedType(shareCsvExport.rejected.match(result) ? recordType : null);
     setProgress(null);
   }
 
@@ -79,7 +79,15 @@ export function ExportOptions({ counts }: ExportOptionsProps): ReactElement {
           );
         })}
       </RowGroup>
-      {hasFailed && <Banner tone="error" message={t('csvExport.failure')} />}
+      {failedType !== null && (
+        <FailureBanner
+          message={t('csvExport.failure')}
+          action={{
+            label: t('common.retry'),
+            onPress: () => shareRecords(failedType),
+          }}
+        />
+      )}
       {progress === null ? (
         <AppText variant="caption" color="textSecondary">
           {t('csvExport.privacyNote')}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { CategoryBadge } from '../../components/CategoryBadge';
@@ -14,7 +13,6 @@ import { getNewCategoryAppearance } from '../../domain/csv/importPlan';
 import { isDebitKind } from '../../domain/csv/kinds';
 import { useCategories } from '../../hooks/useCategories';
 import { useFormatter } from '../../hooks/useFormatter';
-import { spacing } from '../../styles/tokens';
 
 export interface EntryRowProps {
   entry: ImportEntry;
@@ -26,6 +24,7 @@ export function EntryRow({ entry }: EntryRowProps): ReactElement {
   const { formatDate } = useFormatter();
   const { getCategory } = useCategories();
   const { category, amountMinor, lineNumber, reversedAmountText } = entry;
+  const isIncome = category.kind === 'income';
   const description = getEntryDescription(entry);
   const classification = description
     ? category.name
@@ -41,21 +40,24 @@ export function EntryRow({ entry }: EntryRowProps): ReactElement {
           }
         />
       }
-      title={
-        <View style={styles.title}>
-          <AppText weight="medium" numberOfLines={2} style={styles.description}>
-            {description || category.name}
-          </AppText>
+      title={description || category.name}
+      subtitle={classification}
+      trailing={
+        <>
           <AmountText
             amountMinor={
               isDebitKind(category.kind) ? -amountMinor : amountMinor
             }
             currency={entry.currency}
+            sign={isIncome ? 'always' : undefined}
+            color={isIncome ? 'positive' : 'textPrimary'}
             isAlwaysVisible
           />
-        </View>
+          <AppText variant="caption" color="textSecondary" shrinkToFit>
+            {formatDate(entry.date, 'medium')}
+          </AppText>
+        </>
       }
-      subtitle={`${formatDate(entry.date, 'medium')} · ${classification}`}
       tags={
         reversedAmountText !== null && (
           <Tag
@@ -70,14 +72,3 @@ export function EntryRow({ entry }: EntryRowProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  title: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  description: { flexShrink: 1 },
-});

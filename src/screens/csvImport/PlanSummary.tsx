@@ -54,9 +54,9 @@ export function PlanSummary({
         </AppText>
       </View>
       <AppText role="heading" variant="title" color="onHeader" shrinkToFit>
-        {t(COUNT_KEYS[plan.recordType], { count: plan.recordCount })}{' '}
+        {t(COUNT_KEYS[plan.recordType], { count: plan.recordCount })}
       </AppText>
-      <AppText color="onHeader">{formatDateRange(plan.dateRange)} </AppText>
+      <AppText color="onHeader">{formatDateRange(plan.dateRange)}</AppText>
     </View>
   );
 }

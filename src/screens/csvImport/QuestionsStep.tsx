@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { RadioMark } from '../../components/RadioMark';
 import { RowGroup } from '../../components/RowGroup';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { ConventionValue, Question } from '../../domain/csv/conventions';
 import { getRecordType } from '../../domain/csv/layout';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../styles/tokens';
-import { AnswerRow } from './AnswerRow';
 import { TaskFooter } from './TaskFooter';
 import type { StepProps } from './useImportFlow';
 import { useQuestionText } from './useQuestionText';
@@ -38,6 +39,27 @@ export function QuestionsStep({
     haptics.trigger('selection');
     const answers = { ...draft.answers, [name]: value };
     flow.showStep({ name: 'questions', preview, draft: { ...draft, answers } });
+  }
+
+  function renderOption(
+    question: Question,
+    option: Question['options'][number],
+  ): ReactElement {
+    const { label, description } = getOptionText(option);
+    const isSelected = option.value === getAnswer(question);
+    return (
+      <ListRow
+        key={option.value}
+        role="radio"
+        aria-checked={isSelected}
+        aria-busy={flow.isBusy}
+        disabled={flow.isBusy}
+        leading={<RadioMark isSelected={isSelected} />}
+        title={label}
+        subtitle={description}
+        onPress={() => setAnswer(question, option.value)}
+      />
+    );
   }
 
   const unansweredCount = preview.questions.filter(
@@ -70,15 +92,7 @@ export function QuestionsStep({
               </View>
             }
           >
-            {question.options.map(option => (
-              <AnswerRow
-                key={option.value}
-                {...getOptionText(option)}
-                isSelected={option.value === getAnswer(question)}
-                isBusy={flow.isBusy}
-                onPress={() => setAnswer(question, option.value)}
-              />
-            ))}
+            {question.options.map(option => renderOption(question, option))}
           </RowGroup>
         ))}
       </ScreenScrollView>

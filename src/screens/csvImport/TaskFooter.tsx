@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { Button, type ButtonProps } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { Footer } from '../../components/Footer';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -46,7 +46,7 @@ export function TaskFooter({
 
   return (
     <Footer isRaised style={styles.footer}>
-      {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
+      {errorMessage !== null && <FailureBanner message={errorMessage} />}
       {isSlow && progress !== null && (
         <ProgressBar label={progressLabel} fraction={progress} />
       )}

@@ -41,13 +41,13 @@ export const EntryDetails = memo(function EntryDetailsView({
   const pickOption = useOptionPicker();
 
   function formatNextDates(option: SeriesRecurrence): string {
-    const dates = [1, 2].map(index =>
+    const [firstDate, secondDate] = [1, 2].map(index =>
       formatDate(
         getOccurrenceDate(date, option, index),
         option === 'yearly' ? 'medium' : 'dayMonth',
       ),
     );
-    return t('entry.nextDates', { dates: dates.join(', ') });
+    return t('entry.nextDates', { firstDate, secondDate });
   }
 
   async function changeDate(): Promise<void> {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { FieldError } from '../../components/FieldError';
 import { SheetBody } from '../../components/overlays/SheetBody';
 import type { EntryInput } from '../../domain/entryForm';
@@ -88,7 +88,7 @@ export function EntryForm({
         <>
           <SnapshotNotice date={date} />
           {failureMessage !== null && (
-            <Banner tone="error" message={failureMessage} />
+            <FailureBanner message={failureMessage} />
           )}
           <Button label={submitLabel} onPress={submitForm} />
         </>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { useAnnouncement } from '../../hooks/useAnnouncer';
 import { useEntrySheet } from '../entry/useEntrySheet';
 
 export interface EmptyPeriodCardProps {
@@ -12,17 +13,20 @@ export interface EmptyPeriodCardProps {
   hasExclusions: boolean;
 }
 
+/** The result of Generate for a period without totals. */
 export function EmptyPeriodCard({
   hasExclusions,
 }: EmptyPeriodCardProps): ReactElement {
   const { t } = useTranslation();
   const { openNewEntry } = useEntrySheet();
   const state = hasExclusions ? 'excluded' : 'empty';
+  const title = t(`insights.${state}.title`);
+  useAnnouncement(title);
   return (
     <Card>
       <EmptyState
         icon={hasExclusions ? CloudOff : Calendar}
-        title={t(`insights.${state}.title`)}
+        title={title}
         message={t(`insights.${state}.message`)}
       >
         {!hasExclusions && (

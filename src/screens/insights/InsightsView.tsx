@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ExclusionBanner } from '../../components/rates/ExclusionBanner';
 import type { Period } from '../../domain/period';
-import type { PeriodInsights } from '../../operations/summaries';
 import { useAppSelector } from '../../store/hooks';
 import { selectPremium } from '../../store/premiumSlice';
 import { selectSettings } from '../../store/settingsSlice';
 import { useGetPeriodInsightsQuery } from '../../store/summariesApi';
 import { UnverifiedBanner } from '../premium/UnverifiedBanner';
 import { EarlierSummaries } from './EarlierSummaries';
-import { EmptyPeriodCard } from './EmptyPeriodCard';
 import { InsightsOfferCard } from './InsightsOfferCard';
 import { SummaryCard } from './SummaryCard';
 import { SummaryCardSkeleton } from './SummarySkeleton';
@@ -28,24 +26,6 @@ export function InsightsView({
   const summaryQuery = { period, language, numberFormat };
   const query = useGetPeriodInsightsQuery(summaryQuery);
 
-  function renderCard(insights: PeriodInsights): ReactElement {
-    if (!insights.summary && status === 'free') {
-      return <InsightsOfferCard />;
-    }
-    if (!insights.summary && !insights.canSummarize) {
-      return (
-        <EmptyPeriodCard hasExclusions={insights.totals.excludedCount > 0} />
-      );
-    }
-    return (
-      <SummaryCard
-        key={period.periodType + period.startDate}
-        query={summaryQuery}
-        insights={insights}
-      />
-    );
-  }
-
   return (
     <QueryBoundary
       query={{ ...query, data: isLoaded ? query.currentData : undefined }}
@@ -55,7 +35,15 @@ export function InsightsView({
         <>
           <UnverifiedBanner />
           <ExclusionBanner scope={{ transactions: insights.exclusionRange }} />
-          {renderCard(insights)}
+          {status === 'free' && !insights.summary ? (
+            <InsightsOfferCard />
+          ) : (
+            <SummaryCard
+              key={period.periodType + period.startDate}
+              query={summaryQuery}
+              insights={insights}
+            />
+          )}
           {insights.otherSummaries.length > 0 && (
             <EarlierSummaries
               summaries={insights.otherSummaries}

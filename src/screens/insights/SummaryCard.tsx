@@ -1,24 +1,24 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconBadge } from '../../components/IconBadge';
+import { FailureBanner } from '../../components/FailureBanner';
 import { useSnackbar } from '../../components/overlays/SnackbarHost';
-import { getToday } from '../../domain/calendarDate';
 import { useAnnouncer } from '../../hooks/useAnnouncer';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useServices } from '../../hooks/useServices';
 import type { PeriodInsights, SummaryQuery } from '../../operations/summaries';
+import { isRetryable } from '../../store/operationError';
 import { useGenerateSummaryMutation } from '../../store/summariesApi';
 import { spacing } from '../../styles/tokens';
-import { AiFailureBanner } from '../premium/AiFailureBanner';
 import { useAiGuard } from '../premium/useAiGuard';
+import { EmptyPeriodCard } from './EmptyPeriodCard';
 import { SummaryFigures } from './SummaryFigures';
+import { SummaryHeader } from './SummaryHeader';
 import { SummaryTextSkeleton } from './SummarySkeleton';
 import { SummaryText } from './SummaryText';
 
@@ -33,14 +33,17 @@ export function SummaryCard({
 }: SummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const announceMessage = useAnnouncer();
-  const { formatPeriod, formatRelativeDate } = useFormatter();
-  const { clock, haptics } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const { haptics } = useServices();
   const { requestAiAccess } = useAiGuard();
   const showSnackbar = useSnackbar();
   const [generateSummary, { isLoading, error }] = useGenerateSummaryMutation();
+  const [wasEmptyOnRequest, setWasEmptyOnRequest] = useState(false);
 
   async function requestSummary(): Promise<void> {
-    if (!(await requestAiAccess())) {
+    setWasEmptyOnRequest(!canSummarize);
+    // An empty period sends nothing, so it needs no consent.
+    if (!canSummarize || !(await requestAiAccess())) {
       return;
     }
     const { data: result } = await generateSummary(query);
@@ -58,26 +61,22 @@ export function SummaryCard({
       : t('insights.outdated.figures');
   }
 
-  const actionLabel = t(summary ? 'insights.regenerate' : 'insights.generate');
+  function getActionLabel(): string {
+    if (isLoading) {
+      return t('insights.writing');
+    }
+    if (error && isRetryable(error)) {
+      return t('common.retry');
+    }
+    return t(summary ? 'insights.regenerate' : 'insights.generate');
+  }
+
+  if (wasEmptyOnRequest && !canSummarize) {
+    return <EmptyPeriodCard hasExclusions={totals.excludedCount > 0} />;
+  }
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <IconBadge icon={Sparkles} color="accent" size={44} />
-        <View style={styles.titles}>
-          <AppText role="heading" variant="emphasis">
-            {formatPeriod(query.period)}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {summary
-              ? t('insights.byline', {
-                  date: formatRelativeDate(
-                    getToday(new Date(summary.createdAt), clock.getTimeZone()),
-                  ),
-                })
-              : t('insights.noSummary')}
-          </AppText>
-        </View>
-      </View>
+      <SummaryHeader period={query.period} summary={summary} />
       <SummaryFigures totals={totals} />
       {isLoading ? (
         <SummaryTextSkeleton />
@@ -91,23 +90,17 @@ export function SummaryCard({
           ) : (
             <AppText color="textSecondary">{t('insights.prompt')}</AppText>
           )}
-          {error && <AiFailureBanner error={error} onRetry={requestSummary} />}
+          {error && <FailureBanner message={getErrorMessage(error)} />}
         </>
       )}
-      {canSummarize && (
-        <Button
-          label={isLoading ? t('insights.writing') : actionLabel}
-          variant={summary && !isOutdated ? 'secondary' : 'primary'}
-          isBusy={isLoading}
-          onPress={requestSummary}
-        />
-      )}
+      <Button
+        label={getActionLabel()}
+        variant={summary && !isOutdated ? 'secondary' : 'primary'}
+        isBusy={isLoading}
+        onPress={requestSummary}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titles: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.sm } });

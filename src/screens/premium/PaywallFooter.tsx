@@ -7,6 +7,7 @@ import { Footer } from '../../components/Footer';
 import type { Tone } from '../../components/tone';
 import type { PlanOffer } from '../../domain/entitlement';
 import { useAnnouncer } from '../../hooks/useAnnouncer';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { BillingResult } from '../../operations/entitlement';
 import type { BillingErrorCode } from '../../services/billing';
@@ -40,6 +41,7 @@ export function PaywallFooter({
   const { t } = useTranslation();
   const announceMessage = useAnnouncer();
   const { formatAmount } = useFormatter();
+  const { isShort } = useCompactDisplay();
   const dispatch = useAppDispatch();
   const [requestNotice, setRequestNotice] = useState<Notice | null>(null);
   const [isRequesting, setIsRequesting] = useState(false);
@@ -75,7 +77,7 @@ export function PaywallFooter({
   }
 
   return (
-    <Footer>
+    <Footer isRaised={isShort}>
       {notice && (
         <Banner
           tone={NOTICE_TONES[notice]}

@@ -4,7 +4,6 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { GradientHeader } from '../../components/GradientHeader';
 import { IconBadge } from '../../components/IconBadge';
@@ -14,6 +13,7 @@ import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { Plan } from '../../domain/entitlement';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import type { RootStackParamList } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { useListPlanOffersQuery } from '../../store/plansApi';
@@ -23,14 +23,11 @@ import { AI_FEATURES } from './aiFeatures';
 import { PaywallFooter } from './PaywallFooter';
 import { PlanOptions, PlanOptionsSkeleton } from './PlanOptions';
 
-/** On a shorter display the features would push the second plan out of view, so the plans come first. */
-const MIN_REGULAR_HEIGHT = 720;
-
 export function PaywallScreen({
   navigation,
 }: NativeStackScreenProps<RootStackParamList, 'Paywall'>): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
+  const { isShort } = useCompactDisplay();
   const { status } = useAppSelector(selectPremium);
   const { data: offers = [], isFetching, refetch } = useListPlanOffersQuery();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
@@ -80,8 +77,9 @@ export function PaywallScreen({
   return (
     <Screen background="surface">
       <ScreenScrollView header={header} contentStyle={styles.content}>
-        {!isCompact && features}
-        {isFetching && <PlanOptionsSkeleton />}
+        {/* On a short display the features would push the second plan out of view. */}
+        {!isShort && features}
+        {isFetching && !selectedOffer && <PlanOptionsSkeleton />}
         {selectedOffer && (
           <PlanOptions
             offers={offers}
@@ -89,7 +87,7 @@ export function PaywallScreen({
             onSelect={setSelectedPlan}
           />
         )}
-        {isCompact && features}
+        {isShort && features}
       </ScreenScrollView>
       <PaywallFooter
         offer={selectedOffer}

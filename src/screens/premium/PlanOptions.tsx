@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
+import { RadioMark } from '../../components/RadioMark';
 import { Skeleton } from '../../components/Skeleton';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
@@ -51,9 +52,7 @@ function PlanOption({
       style={[styles.option, isSelected && styles.selectedOption]}
     >
       <ListRow
-        leading={
-          <View style={[styles.radio, isSelected && styles.selectedRadio]} />
-        }
+        leading={<RadioMark isSelected={isSelected} />}
         title={
           <View style={styles.titleRow}>
             <AppText variant="emphasis">
@@ -128,14 +127,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
   },
   selectedOption: { borderColor: colors.primary },
-  radio: {
-    width: 22,
-    height: 22,
-    borderWidth: 2,
-    borderColor: colors.borderStrong,
-    borderRadius: radii.round,
-  },
-  selectedRadio: { borderWidth: 7, borderColor: colors.primary },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,6 +11,7 @@ import { UnverifiedDialog } from './UnverifiedDialog';
 
 /** Each request shows whatever the user must do first, and resolves with whether the caller may continue. */
 interface AiGuard {
+  isFree: boolean;
   hasAiAccess: boolean;
   requestPremium(): Promise<boolean>;
   requestConsent(): Promise<boolean>;
@@ -52,6 +53,7 @@ export function useAiGuard(): AiGuard {
   }
 
   return {
+    isFree: status === 'free',
     hasAiAccess: isAiAllowed(status, aiConsentAt),
     requestPremium,
     requestConsent,

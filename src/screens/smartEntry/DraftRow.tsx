@@ -91,8 +91,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.sm },
-  transaction: { flex: 1, marginRight: -spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 10 },
+  transaction: { flex: 1, marginRight: -6 },
   note: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 6,

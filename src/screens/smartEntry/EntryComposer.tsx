@@ -10,8 +10,6 @@ import {
   MAX_ENTRY_TEXT_LENGTH,
   validateEntryText,
 } from '../../domain/smartEntry';
-import { useAppSelector } from '../../store/hooks';
-import { selectPremium } from '../../store/premiumSlice';
 import { fontFamilies, radii, sizes, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../styles/useTheme';
 import { useAiGuard } from '../premium/useAiGuard';
@@ -35,8 +33,7 @@ export function EntryComposer({
 }: EntryComposerProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { requestPremium } = useAiGuard();
-  const isFree = useAppSelector(selectPremium).status === 'free';
+  const { isFree, requestPremium } = useAiGuard();
   const [isFocused, setIsFocused] = useState(false);
   const { meter } = recorder;
   const textError = validateEntryText(entry.text);
@@ -111,7 +108,7 @@ export function EntryComposer({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
-    gap: spacing.xxs,
+    gap: spacing.xs,
     padding: spacing.sm,
     borderWidth: 2,
     borderColor: colors.surfaceInset,
@@ -122,7 +119,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   invalidFrame: { borderColor: colors.negative },
   recordingPanel: { paddingTop: spacing.lg },
   hidden: { display: 'none' },
-  textArea: { minHeight: 72, maxHeight: 168 },
+  textArea: { minHeight: 56, maxHeight: 168 },
   text: {
     fontFamily: fontFamilies.regular,
     fontSize: 18,

@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Pill } from '../../components/Pill';
 import { Section } from '../../components/Section';
-import { useAppSelector } from '../../store/hooks';
-import { selectPremium } from '../../store/premiumSlice';
 import { spacing } from '../../styles/tokens';
-import { useAiGuard } from '../premium/useAiGuard';
 
 export interface ExamplePhrasesProps {
   onSelect(phrase: string): void;
@@ -19,27 +15,14 @@ export function ExamplePhrases({
   onSelect,
 }: ExamplePhrasesProps): ReactElement {
   const { t } = useTranslation();
-  const { requestPremium } = useAiGuard();
-  const isFree = useAppSelector(selectPremium).status === 'free';
   const phrases = EXAMPLES.map(key => t(`smartEntry.examples.${key}`));
   return (
     <Section title={t('smartEntry.examples.title')} variant="minor">
       <View style={styles.phrases}>
         {phrases.map(phrase => (
-          <Pill
-            key={phrase}
-            label={phrase}
-            onPress={isFree ? requestPremium : () => onSelect(phrase)}
-          />
+          <Pill key={phrase} label={phrase} onPress={() => onSelect(phrase)} />
         ))}
       </View>
-      {isFree && (
-        <Button
-          label={t('premium.unlock')}
-          onPress={requestPremium}
-          style={styles.unlockButton}
-        />
-      )}
     </Section>
   );
 }
@@ -51,5 +34,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
     rowGap: spacing.sm,
   },
-  unlockButton: { marginTop: spacing.sm },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import type { Draft } from '../../domain/smartEntry';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useAddTransactionsMutation } from '../../store/transactionsApi';
@@ -32,7 +32,7 @@ export function SaveDraftsFooter({
   return (
     <>
       {error ? (
-        <Banner tone="error" message={getErrorMessage(error)} />
+        <FailureBanner message={getErrorMessage(error)} />
       ) : (
         <AppText
           variant="caption"

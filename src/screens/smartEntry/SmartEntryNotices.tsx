@@ -1,18 +1,20 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { FailureBanner } from '../../components/FailureBanner';
 import { FieldError } from '../../components/FieldError';
 import {
   MAX_ENTRY_TEXT_LENGTH,
   validateEntryText,
 } from '../../domain/smartEntry';
 import type { RecordingError } from '../../domain/voice';
-import { useAnnouncer } from '../../hooks/useAnnouncer';
+import { useAnnouncement } from '../../hooks/useAnnouncer';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useScreenReader } from '../../hooks/useScreenReader';
 import { useServices } from '../../hooks/useServices';
-import { AiFailureBanner } from '../premium/AiFailureBanner';
+import { isRetryable } from '../../store/operationError';
 import { UnverifiedBanner } from '../premium/UnverifiedBanner';
 import type { SmartEntryState } from './useSmartEntry';
 
@@ -30,7 +32,6 @@ function RecordingErrorBanner({
   isScreenReaderEnabled,
 }: RecordingErrorBannerProps): ReactElement {
   const { t } = useTranslation();
-  const announceMessage = useAnnouncer();
   const { permissions } = useServices();
   const key =
     error === 'tooShort' && isScreenReaderEnabled ? 'tooShortTap' : error;
@@ -40,9 +41,7 @@ function RecordingErrorBanner({
     onPress: permissions.openSystemSettings,
   };
 
-  useEffect(() => {
-    announceMessage(message);
-  }, [announceMessage, message]);
+  useAnnouncement(message);
 
   return (
     <Banner
@@ -58,7 +57,9 @@ export function SmartEntryNotices({
 }: SmartEntryNoticesProps): ReactElement | null {
   const { t } = useTranslation();
   const isScreenReaderEnabled = useScreenReader();
+  const getErrorMessage = useErrorMessage();
   const { status, text } = entry;
+  const retryAction = { label: t('common.retry'), onPress: entry.retryRequest };
   if (entry.isBusy) {
     return null;
   }
@@ -76,7 +77,10 @@ export function SmartEntryNotices({
       )}
       <UnverifiedBanner />
       {status.type === 'requestFailed' && (
-        <AiFailureBanner error={status.error} onRetry={entry.retryRequest} />
+        <FailureBanner
+          message={getErrorMessage(status.error)}
+          action={isRetryable(status.error) ? retryAction : undefined}
+        />
       )}
       {status.type === 'recordingFailed' && (
         <RecordingErrorBanner

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { SheetBody } from '../../components/overlays/SheetBody';
 import { Section } from '../../components/Section';
 import { appendLine } from '../../domain/smartEntry';
 import { spacing } from '../../styles/tokens';
+import { useAiGuard } from '../premium/useAiGuard';
 import { DraftList } from './DraftList';
 import { EntryComposer } from './EntryComposer';
 import { ExamplePhrases } from './ExamplePhrases';
@@ -25,9 +27,14 @@ export function SmartEntryView({
   onSaved,
 }: SmartEntryViewProps): ReactElement {
   const { t } = useTranslation();
+  const { isFree, requestPremium } = useAiGuard();
   const recorder = useVoiceRecorder(entry.submitRecording);
   const { text, status, drafts } = entry;
   const isRecording = recorder.meter !== null;
+
+  function appendPhrase(phrase: string): void {
+    entry.changeText(appendLine(text, phrase));
+  }
 
   function renderResults(): ReactElement {
     if (status.type === 'transcribing' || status.type === 'parsing') {
@@ -40,27 +47,30 @@ export function SmartEntryView({
     return drafts.length > 0 ? (
       <DraftList state={entry} />
     ) : (
-      <ExamplePhrases
-        onSelect={phrase => entry.changeText(appendLine(text, phrase))}
-      />
+      <ExamplePhrases onSelect={isFree ? requestPremium : appendPhrase} />
+    );
+  }
+
+  function renderFooter(): ReactNode {
+    if (isRecording || entry.isBusy) {
+      return null;
+    }
+    if (drafts.length > 0) {
+      return (
+        <SaveDraftsFooter
+          drafts={drafts}
+          hasTextChanged={text !== entry.parsedText}
+          onSaved={onSaved}
+        />
+      );
+    }
+    return (
+      isFree && <Button label={t('premium.unlock')} onPress={requestPremium} />
     );
   }
 
   return (
-    <SheetBody
-      contentStyle={styles.content}
-      footer={
-        drafts.length > 0 &&
-        !isRecording &&
-        !entry.isBusy && (
-          <SaveDraftsFooter
-            drafts={drafts}
-            hasTextChanged={text !== entry.parsedText}
-            onSaved={onSaved}
-          />
-        )
-      }
-    >
+    <SheetBody contentStyle={styles.content} footer={renderFooter()}>
       <EntryComposer entry={entry} recorder={recorder} />
       {!isRecording && (
         <>

@@ -13,8 +13,8 @@ import {
 } from '../../operations/voiceRecording';
 import type { Recording } from '../../services/recorder';
 import { useAppDispatch } from '../../store/hooks';
+import { isRetryable } from '../../store/operationError';
 import { requestDrafts, requestTranscript } from '../../store/smartEntryThunks';
-import { isRetryable } from '../premium/AiFailureBanner';
 import { useAiGuard } from '../premium/useAiGuard';
 import { useDrafts, type DraftsState } from './useDrafts';
 

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useShowOverlay } from '../../components/overlays/OverlayHost';
 import { useOptionPicker } from '../../components/pickers/useOptionPicker';
 import { Pill } from '../../components/Pill';
@@ -194,19 +194,30 @@ function DatePill({
 
 export function FilterPills(props: FilterPillsProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
       <TypePill {...props} />
       <CategoryPill {...props} />
       <DatePill {...props} />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // The row scrolls to the edges of the display, and must not clip the pills' touch targets.
+  scrollView: {
+    marginHorizontal: -spacing.gutter,
+    marginVertical: -spacing.xs,
+  },
   row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.xs,
-    rowGap: spacing.sm,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
   },
 });

@@ -107,6 +107,11 @@ export function DaySkeleton({ rowCount }: DaySkeletonProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.gutter },
-  total: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+  },
   skeleton: { gap: spacing.sm, paddingTop: 2 },
 });

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { FailureBanner } from '../../components/FailureBanner';
 import { Pill } from '../../components/Pill';
 import { Skeleton } from '../../components/Skeleton';
 import type { TransactionFilter } from '../../domain/transaction';
@@ -31,7 +31,7 @@ export function MatchSummary({
 
   if (error) {
     return (
-      <Banner
+      <FailureBanner
         message={getErrorMessage(error)}
         action={{ label: t('common.retry'), onPress: refetch }}
       />

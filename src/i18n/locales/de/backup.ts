@@ -37,7 +37,7 @@ export const backup: typeof english = {
   failures: {
     backingUp: 'Keine Sicherung erstellt',
     checking: 'Datei ließ sich nicht öffnen',
-    restoring: 'Das hat nicht geklappt',
+    restoring: 'Nichts wiederhergestellt',
   },
   preview: {
     title: 'Sicherung einspielen?',

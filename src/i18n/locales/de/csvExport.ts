@@ -13,9 +13,9 @@ export const csvExport: typeof english = {
   noRecords: 'Noch nichts erfasst',
   privacyNote:
     'Die Datei ist nicht verschlüsselt. Wer sie hat, kann deine Beträge und Notizen lesen.',
-  progress: 'Datei wird erstellt',
+  progress: 'Datei wird erstellt …',
   failure:
-    'Die Datei konnte nicht geteilt werden. Prüfe deinen freien Speicher und tippe erneut darauf.',
+    'Die Datei konnte nicht geteilt werden. Prüfe deinen freien Speicher.',
   empty: {
     title: 'Noch nichts zu exportieren',
     message:

@@ -29,8 +29,8 @@ export const csvImport: typeof english = {
   chooseFile: 'Datei auswählen',
   chooseAnotherFile: 'Andere Datei auswählen',
   progress: {
-    reading: 'Datei wird gelesen',
-    saving: 'Wird gespeichert',
+    reading: 'Datei wird gelesen …',
+    saving: 'Wird gespeichert …',
   },
   line: 'Zeile {{lineNumber}}',
   lineLabel: 'Zeile',

@@ -39,7 +39,7 @@ export const entry: typeof english = {
     monthly: 'Monatlich',
     yearly: 'Jährlich',
   },
-  nextDates: 'Dann {{dates}} …',
+  nextDates: 'Wieder am {{firstDate}} und {{secondDate}}',
   end: {
     label: 'Endet',
     never: 'Kein Enddatum',
@@ -55,7 +55,7 @@ export const entry: typeof english = {
     dueOccurrences_other:
       'Beim Speichern kommen {{count, integer}} schon fällige Wiederholungen dazu.',
     transfer:
-      'Umbuchungen zwischen eigenen Konten, auch zur Kreditkarte, sind weder Einnahme noch Ausgabe.',
+      'Umbuchungen und der Kartenausgleich sind weder Einnahme noch Ausgabe.',
     snapshot:
       'Der Stand dieses Tages enthält die Buchung schon. Dein Nettovermögen bleibt gleich.',
     snapshotShort: 'Schon im Stand dieses Tages enthalten',

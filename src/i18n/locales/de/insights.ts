@@ -7,7 +7,7 @@ export const insights: typeof english = {
   ready: 'Dein Bericht ist fertig.',
   noSummary: 'Noch kein Bericht',
   prompt:
-    'Lies in wenigen Sätzen, wohin dein Geld ging, was auffiel und wie der Vergleich zum vorigen Zeitraum ausfällt.',
+    'Lies in wenigen Sätzen, wohin dein Geld ging, was auffiel und was anders war als davor.',
   byline: 'Von KI verfasst · {{date}}',
   savingsRate: 'Gespart',
   unchanged: 'Nichts hat sich geändert, der Bericht ist aktuell.',
@@ -17,7 +17,7 @@ export const insights: typeof english = {
       'In einer anderen Sprache verfasst. Erstelle ihn neu, um ihn auf Deutsch zu lesen.',
   },
   hidden: {
-    message: 'Der Bericht ist wie deine Beträge ausgeblendet.',
+    message: 'Wie deine Beträge ist auch der Bericht verborgen.',
     action: 'Zeigen',
   },
   earlier: 'Frühere Berichte',

@@ -31,7 +31,7 @@ export const premium: typeof english = {
       monthly: 'Für {{price}}/Monat abonnieren',
       yearly: 'Für {{price}}/Jahr abonnieren',
     },
-    loading: 'Preise werden geladen',
+    loading: 'Preise werden geladen …',
     restore: 'Kauf wiederherstellen',
     terms:
       'Verlängert sich, bis du kündigst. Keine Werbung, und deine Daten werden nie verkauft.',
@@ -51,7 +51,7 @@ export const premium: typeof english = {
   card: {
     title: 'Premium · {{plan}}',
     renewal: 'Verlängerung: {{date}}',
-    features: 'Smarte Eingabe, Sprache und Berichte',
+    features: 'Smarte Eingabe, Diktat und Berichte',
     retryHint: 'Geh online und tippe zum Prüfen',
   },
   manage: {

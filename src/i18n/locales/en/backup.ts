@@ -63,7 +63,7 @@ export const backup = {
       'Only its formats and language could not be saved. You can set them in Settings.',
   },
   problems: {
-    unchanged: 'Your records have not been changed.',
+    unchanged: 'Your records are unchanged.',
     chooseAnother: 'Choose another file',
     notBackup: {
       title: 'This isn’t a backup',

@@ -10,9 +10,8 @@ export const csvExport = {
   noRecords: 'Nothing recorded yet',
   privacyNote:
     'The file is not encrypted, so anyone who has it can read your amounts and notes.',
-  progress: 'Preparing the file',
-  failure:
-    'The file could not be shared. Check your free storage, then tap it again.',
+  progress: 'Preparing the file…',
+  failure: 'The file could not be shared. Check your free storage.',
   empty: {
     title: 'Nothing to export yet',
     message:

@@ -27,8 +27,8 @@ export const csvImport = {
   chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
   progress: {
-    reading: 'Reading the file',
-    saving: 'Saving',
+    reading: 'Reading the file…',
+    saving: 'Saving…',
   },
   line: 'Line {{lineNumber}}',
   lineLabel: 'Line',
@@ -83,8 +83,7 @@ export const csvImport = {
   },
   columns: {
     title: 'Match the columns',
-    message:
-      'These are suggestions. Tap a column to change its category or currency, or to skip it.',
+    message: 'Check these suggestions. Tap a column to change or skip it.',
     allSkipped:
       'Every column is skipped. Tap one and make it an asset or a liability to continue.',
     skipped: 'Skipped',
@@ -171,8 +170,7 @@ export const csvImport = {
       '{{count, integer}} snapshots have a bad row and are left out whole, since their net worth would be wrong.',
     problems_one: '{{count, integer}} row can’t be imported',
     problems_other: '{{count, integer}} rows can’t be imported',
-    problemsNote:
-      'You can fix the file and import it again. Nothing is added twice.',
+    problemsNote: 'Fix the file and import it again. Nothing is added twice.',
     reversed_one: '{{count, integer}} amount has the opposite sign',
     reversed_other: '{{count, integer}} amounts have the opposite sign',
     reversedNote: {

@@ -37,7 +37,7 @@ export const entry = {
     monthly: 'Monthly',
     yearly: 'Yearly',
   },
-  nextDates: 'Then {{dates}}…',
+  nextDates: 'Next on {{firstDate}}, then {{secondDate}}',
   end: {
     label: 'Ends',
     never: 'No end date',
@@ -52,7 +52,7 @@ export const entry = {
     dueOccurrences_other:
       'Saving also adds {{count, integer}} repeats that are already due.',
     transfer:
-      'Moving money between your own balances, or paying off a card, is neither income nor expense.',
+      'Moving money between your balances or paying off a card isn’t income or expense.',
     snapshot:
       'This day’s snapshot already includes this entry, so your net worth won’t move.',
     snapshotShort: 'Already included in this day’s snapshot',

@@ -15,7 +15,7 @@ export const insights = {
       'Written in another language. Generate it again to read it in English.',
   },
   hidden: {
-    message: 'The summary is hidden along with your amounts.',
+    message: 'The summary is hidden with your amounts.',
     action: 'Show',
   },
   earlier: 'Earlier',

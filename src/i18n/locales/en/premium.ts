@@ -29,7 +29,7 @@ export const premium = {
       monthly: 'Subscribe for {{price}} a month',
       yearly: 'Subscribe for {{price}} a year',
     },
-    loading: 'Loading prices',
+    loading: 'Loading prices…',
     restore: 'Restore purchase',
     terms: 'Renews until you cancel. No ads, and your data is never sold.',
     notices: {
@@ -67,7 +67,7 @@ export const premium = {
   consent: {
     title: 'Allow AI processing?',
     message:
-      'Only when you ask, this goes to our AI provider through Dotworth’s server, which keeps none of it.',
+      'When you use one of these features, the data listed goes to our AI provider. Dotworth’s server passes it on and keeps none of it.',
     text: {
       title: 'Smart entry',
       message:

@@ -24,7 +24,7 @@ export const system = {
   database: {
     title: 'Your records didn’t open',
     message:
-      'Dotworth couldn’t read what it stored on this phone. It has deleted and replaced nothing.',
+      'Dotworth couldn’t read what it stored on this phone. Nothing was deleted or replaced.',
     storage: {
       title: 'Free up some storage',
       message: 'A full phone can keep records from opening.',
@@ -42,7 +42,7 @@ export const system = {
   crash: {
     title: 'Something went wrong',
     message:
-      'Dotworth couldn’t show that screen. Anything you hadn’t saved yet needs entering again.',
+      'Dotworth couldn’t show that screen. You’ll need to re-enter anything you hadn’t saved.',
     restart: 'Back to Home',
   },
 };

@@ -13,9 +13,8 @@ export const csvExport: typeof english = {
   noRecords: 'Aún no hay registros',
   privacyNote:
     'El archivo no está cifrado: quien lo tenga podrá leer tus importes y notas.',
-  progress: 'Preparando el archivo',
-  failure:
-    'No se pudo compartir el archivo. Comprueba el espacio libre y vuelve a tocarlo.',
+  progress: 'Preparando el archivo…',
+  failure: 'No se pudo compartir el archivo. Comprueba el espacio libre.',
   empty: {
     title: 'Aún no hay nada que exportar',
     message:

@@ -29,8 +29,8 @@ export const csvImport: typeof english = {
   chooseFile: 'Elegir un archivo',
   chooseAnotherFile: 'Elegir otro archivo',
   progress: {
-    reading: 'Leyendo el archivo',
-    saving: 'Guardando',
+    reading: 'Leyendo el archivo…',
+    saving: 'Guardando…',
   },
   line: 'Línea {{lineNumber}}',
   lineLabel: 'Línea',

@@ -39,7 +39,7 @@ export const entry: typeof english = {
     monthly: 'Mensual',
     yearly: 'Anual',
   },
-  nextDates: 'Después, {{dates}}…',
+  nextDates: 'Próximas: {{firstDate}} y {{secondDate}}',
   end: {
     label: 'Termina',
     never: 'Sin fecha final',

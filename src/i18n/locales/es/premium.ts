@@ -31,7 +31,7 @@ export const premium: typeof english = {
       monthly: 'Suscribirse por {{price}} al mes',
       yearly: 'Suscribirse por {{price}} al año',
     },
-    loading: 'Cargando precios',
+    loading: 'Cargando precios…',
     restore: 'Restaurar compra',
     terms:
       'Se renueva hasta que canceles. Sin anuncios, y tus datos nunca se venden.',
@@ -70,7 +70,7 @@ export const premium: typeof english = {
   consent: {
     title: '¿Permitir el procesamiento con IA?',
     message:
-      'Solo cuando lo pides, esto se envía a nuestro proveedor de IA a través del servidor de Dotworth, que no lo guarda.',
+      'Al usar una de estas funciones, los datos indicados van a nuestro proveedor de IA. El servidor de Dotworth los transmite y no los guarda.',
     text: {
       title: 'Entrada inteligente',
       message:

@@ -13,9 +13,8 @@ export const csvExport: typeof english = {
   noRecords: 'Rien d’enregistré pour l’instant',
   privacyNote:
     'Le fichier n’est pas chiffré : quiconque le détient peut lire vos montants et vos notes.',
-  progress: 'Préparation du fichier',
-  failure:
-    'Le fichier n’a pas pu être partagé. Vérifiez l’espace libre, puis touchez-le à nouveau.',
+  progress: 'Préparation du fichier…',
+  failure: 'Le fichier n’a pas pu être partagé. Vérifiez l’espace libre.',
   empty: {
     title: 'Rien à exporter pour l’instant',
     message:

@@ -29,8 +29,8 @@ export const csvImport: typeof english = {
   chooseFile: 'Choisir un fichier',
   chooseAnotherFile: 'Choisir un autre fichier',
   progress: {
-    reading: 'Lecture du fichier',
-    saving: 'Enregistrement',
+    reading: 'Lecture du fichier…',
+    saving: 'Enregistrement…',
   },
   line: 'Ligne {{lineNumber}}',
   lineLabel: 'Ligne',

@@ -39,7 +39,7 @@ export const entry: typeof english = {
     monthly: 'Mensuel',
     yearly: 'Annuel',
   },
-  nextDates: 'Puis {{dates}}…',
+  nextDates: 'Prochaines : {{firstDate}} et {{secondDate}}',
   end: {
     label: 'Fin',
     never: 'Sans date de fin',
@@ -55,7 +55,7 @@ export const entry: typeof english = {
     dueOccurrences_other:
       'L’enregistrement ajoute aussi {{count, integer}} répétitions déjà échues.',
     transfer:
-      'Un virement entre vos comptes ou le remboursement d’une carte n’est ni un revenu ni une dépense.',
+      'Virer entre vos comptes ou solder une carte n’est ni revenu ni dépense.',
     snapshot:
       'Le bilan de ce jour inclut déjà cette opération : votre patrimoine net ne change pas.',
     snapshotShort: 'Déjà incluse dans le bilan de ce jour',

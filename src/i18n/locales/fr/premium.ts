@@ -31,7 +31,7 @@ export const premium: typeof english = {
       monthly: 'S’abonner pour {{price}} par mois',
       yearly: 'S’abonner pour {{price}} par an',
     },
-    loading: 'Chargement des prix',
+    loading: 'Chargement des prix…',
     restore: 'Restaurer l’achat',
     terms:
       'Renouvelé jusqu’à résiliation. Sans publicité, et vos données ne sont jamais vendues.',
@@ -70,7 +70,7 @@ export const premium: typeof english = {
   consent: {
     title: 'Autoriser le traitement par IA ?',
     message:
-      'À votre demande seulement, ceci est envoyé à notre fournisseur d’IA via le serveur de Dotworth, qui n’en garde rien.',
+      'Quand vous utilisez l’une de ces fonctions, les données indiquées vont à notre fournisseur d’IA. Le serveur de Dotworth les transmet sans rien garder.',
     text: {
       title: 'Saisie intelligente',
       message:
