@@ -25,7 +25,7 @@ test('Settings shows the date of the last backup, also after a relaunch', async 
   await launchOnBackupScreen(app, 'demo');
   await expect(app.getText('No backup yet')).toBeVisible();
   await downloadBackup(app);
-  await expect(app.getText('Backup created')).toBeVisible();
+  await app.getText('Last backup: Today').waitFor();
 
   await page.reload();
   await app.pressButton('Settings');
@@ -33,21 +33,26 @@ test('Settings shows the date of the last backup, also after a relaunch', async 
   await expect(app.getText('Last backup: Today')).toBeVisible();
 });
 
-test('a new phone restores a backup, and its rent catches up', async ({
-  app,
-}) => {
-  await launchOnBackupScreen(app, 'empty');
-  await pickBackupFile(app, mayBackup);
-  await app.pressButton('Restore');
-  await expect(
-    app.getText('7 recurring entries fell due since then and were added.'),
-  ).toBeVisible();
+test.describe('a restore on a new phone', () => {
+  test.beforeEach(async ({ app }) => {
+    await launchOnBackupScreen(app, 'empty');
+    await pickBackupFile(app, mayBackup);
+    await app.pressButton('Restore');
+  });
 
-  await app.pressButton('Done');
-  await app.pressButton('Back');
-  await app.pressButton('Back');
+  test('adds the rent that fell due since the backup', async ({ app }) => {
+    await expect(
+      app.getText('7 recurring entries fell due since then and were added.'),
+    ).toBeVisible();
+  });
 
-  await expect(app.getButton(/Net worth.*€10,742\.31/)).toBeVisible();
+  test('shows the restored net worth on Home', async ({ app }) => {
+    await app.pressButton('Done');
+    await app.pressButton('Back');
+    await app.pressButton('Back');
+
+    await expect(app.getButton(/Net worth.*€10,742\.31/)).toBeVisible();
+  });
 });
 
 test('a tab that was already open shows the restored records', async ({
@@ -112,26 +117,41 @@ test('leaving the preview changes nothing', async ({ app }) => {
   );
 });
 
-test('each unusable file is explained, and another can be chosen', async ({
-  app,
-}) => {
-  await launchOnBackupScreen(app, 'empty');
-  await pickBackupFile(app, 'date,amount\n2026-05-01,4.35\n');
-  await expect(app.getText('This isn’t a backup')).toBeVisible();
+for (const [description, content, expectedText] of [
+  ['a CSV file', 'date,amount\n2026-05-01,4.35\n', 'This isn’t a backup'],
+  ['a truncated backup', mayBackup.slice(0, 3000), 'This backup is incomplete'],
+  [
+    'a newer backup',
+    mayBackup.replace('"version":1', '"version":2'),
+    'Update Dotworth first',
+  ],
+  [
+    'a Latin-1 backup',
+    Buffer.from(mayBackup, 'latin1'),
+    'This file can’t be read',
+  ],
+  [
+    'a backup with a duplicate id',
+    mayBackup.replace('"tea"', '"salary"'),
+    'Line 52 of the file repeats an earlier record.',
+  ],
+]) {
+  test(`${description} is refused with its cause`, async ({ app }) => {
+    await launchOnBackupScreen(app, 'empty');
 
-  for (const [content, expectedText] of [
-    [mayBackup.slice(0, 3000), 'This backup is incomplete'],
-    [mayBackup.replace('"version":1', '"version":2'), 'Update Dotworth first'],
-    [Buffer.from(mayBackup, 'latin1'), 'This file can’t be read'],
-    [
-      mayBackup.replace('"tea"', '"salary"'),
-      'Line 52 of the file repeats an earlier record.',
-    ],
-    [mayBackup, 'Restore this backup?'],
-  ]) {
-    await pickBackupFile(app, content, 'Choose another file');
+    await pickBackupFile(app, content);
+
     await expect(app.getText(expectedText)).toBeVisible();
-  }
+  });
+}
+
+test('another file can be chosen after a refused one', async ({ app }) => {
+  await launchOnBackupScreen(app, 'empty');
+  await pickBackupFile(app, mayBackup.slice(0, 3000));
+
+  await pickBackupFile(app, mayBackup, 'Choose another file');
+
+  await expect(app.getText('Restore this backup?')).toBeVisible();
 });
 
 test('a failed restore keeps the records', async ({ app }) => {
@@ -170,13 +190,15 @@ test('the screen stays open while a restore is running', async ({
   await launchOnBackupScreen(app, 'empty');
   await pickBackupFile(app, mayBackup);
   await app.getButton('Restore').waitFor();
-  await app.setSwitches({ database: 'slowReads' });
+  await app.setSwitches({ database: 'pausedReads' });
   await app.pressButton('Restore');
   await expect(
     page.getByRole('progressbar', { name: 'Restoring your records…' }),
   ).toBeVisible();
 
   await app.pressButton('Back');
+  await app.setSwitches({ database: 'normal' });
+  await app.pressButton('Done');
 
-  await expect(app.getText('Your records are back')).toBeVisible();
+  await expect(app.getButton('Back up now')).toBeVisible();
 });

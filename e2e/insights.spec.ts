@@ -39,16 +39,43 @@ test('Generate asks for consent and makes no request until it is given', async (
   expect(requests).toHaveLength(1);
 });
 
-test('a month without transactions says so and makes no request', async ({
-  app,
-  page,
-}) => {
-  const requests = recordAiRequests(page);
-  await app.launch({ scenario: 'subscriber' });
-  await openInsights(app);
+test.describe('Generate for a month without transactions', () => {
+  const EMPTY_TITLE = 'Nothing recorded in this period';
 
-  await expect(app.getText('Nothing recorded in this period')).toBeVisible();
-  expect(requests).toEqual([]);
+  test('says that nothing is recorded, without a request', async ({
+    app,
+    page,
+  }) => {
+    const requests = recordAiRequests(page);
+    await app.launch({ scenario: 'subscriber' });
+    await openInsights(app);
+
+    await app.pressButton('Generate');
+
+    await expect(app.getText(EMPTY_TITLE)).toBeVisible();
+    expect(requests).toEqual([]);
+  });
+
+  test('does not ask for consent', async ({ app, page }) => {
+    await app.launch({ scenario: 'empty', premium: true });
+    await openInsights(app);
+
+    await app.pressButton('Generate');
+
+    await expect(app.getText(EMPTY_TITLE)).toBeVisible();
+    await expect(page.getByRole('alertdialog')).toHaveCount(0);
+  });
+
+  test('is offered again once the month has one', async ({ app }) => {
+    await app.launch({ scenario: 'subscriber' });
+    await openInsights(app);
+    await app.pressButton('Generate');
+
+    await addEntries(app, 'Rent 1000, salary 4000');
+    await app.pressButton('Generate');
+
+    await expect(app.getText(SUMMARY_TEXT)).toBeVisible();
+  });
 });
 
 test('generating an unchanged period again makes no request', async ({

@@ -15,48 +15,57 @@ async function openPaywall(app, billing = 'success') {
   await app.pressButton('Unlock with Premium');
 }
 
-test('the microphone, the text box and Parse each open the Paywall for a free user', async ({
-  app,
-  page,
-}) => {
-  const requests = recordAiRequests(page);
-  await app.launch({ scenario: 'empty' });
-  await openSmartEntry(app);
+for (const buttonName of [
+  'Record by voice',
+  'Describe your transactions',
+  'Parse',
+]) {
+  test(`"${buttonName}" opens the Paywall for a free user, without a request`, async ({
+    app,
+    page,
+  }) => {
+    const requests = recordAiRequests(page);
+    await app.launch({ scenario: 'empty' });
+    await openSmartEntry(app);
 
-  for (const name of [
-    'Record by voice',
-    'Describe your transactions',
-    'Parse',
-  ]) {
-    await app.pressButton(name);
+    await app.pressButton(buttonName);
+
     await expect(app.getButton(SUBSCRIBE_YEARLY)).toBeVisible();
-    await app.pressButton('Close');
-  }
+    expect(requests).toEqual([]);
+  });
+}
 
-  expect(requests).toEqual([]);
-});
+test.describe('a purchase from the entry sheet', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launch({ scenario: 'empty' });
+    await app.pressButton('New entry');
+    await app.getField('Amount').fill('12.50');
+    await app.selectTab('Smart');
+    await app.pressButton('Unlock with Premium');
+    await app.selectOption(/^Monthly/);
+    await app.pressButton('Subscribe for €4.99 a month');
+  });
 
-test('a purchase confirms the plan and returns to an unlocked sheet with its input', async ({
-  app,
-}) => {
-  await app.launch({ scenario: 'empty' });
-  await app.pressButton('New entry');
-  await app.getField('Amount').fill('12.50');
-  await app.selectTab('Smart');
-  await app.pressButton('Record by voice');
+  test('confirms the plan with its renewal date', async ({ app }) => {
+    await expect(app.getText('You’re on Premium')).toBeVisible();
+    await expect(app.getText('Monthly')).toBeVisible();
+    await expect(app.getText('25 Jan 2027')).toBeVisible();
+  });
 
-  await app.selectOption(/^Monthly/);
-  await app.pressButton('Subscribe for €4.99 a month');
+  test('unlocks smart entry', async ({ app }) => {
+    await app.pressButton('Continue');
+    await parseText(app, 'Coffee 3.50');
+    await app.pressButton('Allow');
 
-  await expect(app.getText('You’re on Premium')).toBeVisible();
-  await expect(app.getText('Monthly')).toBeVisible();
-  await expect(app.getText('25 Jan 2027')).toBeVisible();
-  await app.pressButton('Continue');
-  await parseText(app, 'Coffee 3.50');
-  await app.pressButton('Allow');
-  await expect(app.getText('1 draft')).toBeVisible();
-  await app.selectTab('Manual');
-  await expect(app.getField('Amount')).toHaveValue('12.50');
+    await expect(app.getText('1 draft')).toBeVisible();
+  });
+
+  test('keeps the input of the sheet', async ({ app }) => {
+    await app.pressButton('Continue');
+    await app.selectTab('Manual');
+
+    await expect(app.getField('Amount')).toHaveValue('12.50');
+  });
 });
 
 test('a cancelled purchase stays on the Paywall', async ({ app }) => {
@@ -121,21 +130,32 @@ test('an unverified subscription blocks parsing until Retry reaches the store', 
   await expect(app.getText('1 draft')).toBeVisible();
 });
 
-test('revoking consent keeps summaries and blocks new requests', async ({
-  app,
-  page,
-}) => {
-  const requests = recordAiRequests(page);
-  await app.launch({ scenario: 'summaries' });
-  await app.pressButton('Settings');
-  await page.getByRole('switch', { name: 'Allow AI processing' }).click();
-  await app.pressButton('Back');
-  await openInsights(app);
+test.describe('revoking consent', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.launch({ scenario: 'summaries' });
+    await app.pressButton('Settings');
+    const consentSwitch = page.getByRole('switch', {
+      name: 'Allow AI processing',
+    });
+    await consentSwitch.click();
+    await expect(consentSwitch).not.toBeChecked();
+    await app.pressButton('Back');
+    await openInsights(app);
+  });
 
-  await app.pressButton('Generate');
-  await app.pressButton('Not now');
-  await app.pressButton('Previous period');
+  test('blocks new requests', async ({ app, page }) => {
+    const requests = recordAiRequests(page);
 
-  await expect(app.getText('Written by AI · Today')).toBeVisible();
-  expect(requests).toEqual([]);
+    await app.pressButton('Generate');
+    await app.pressButton('Not now');
+
+    await expect(app.getButton('Generate')).toBeEnabled();
+    expect(requests).toEqual([]);
+  });
+
+  test('keeps earlier summaries', async ({ app }) => {
+    await app.pressButton('Previous period');
+
+    await expect(app.getText('Written by AI · Today')).toBeVisible();
+  });
 });

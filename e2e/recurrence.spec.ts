@@ -1,4 +1,5 @@
 import {
+  LONG_SNACKBAR_TIMEOUT,
   openTransactions,
   readRows,
   startEntry,
@@ -16,7 +17,7 @@ function expectGymRows(app, expectedEndings) {
 
 /** Opens the second of the three monthly gym payments. */
 async function openNovemberPayment(app) {
-  await openTransactions(app);
+  await openTransactions(app, LONG_SNACKBAR_TIMEOUT);
   await app.getButton(/^Gym/).nth(1).click();
 }
 

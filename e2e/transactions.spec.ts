@@ -1,4 +1,8 @@
-import { openTransactions, swipeRow } from './support/entries';
+import {
+  LONG_SNACKBAR_TIMEOUT,
+  openTransactions,
+  swipeRow,
+} from './support/entries';
 import { expect, test } from './support/test';
 
 function getSummary(page) {
@@ -11,10 +15,17 @@ test('each day shows its total in the display currency', async ({ app }) => {
   await expect(app.getText('+€3,951.00')).toBeVisible();
 });
 
-test('a swipe deletes an entry, and Undo restores it', async ({ app }) => {
+test('a swipe deletes an entry', async ({ app }) => {
   await openTransactions(app);
   await swipeRow(app.getButton(/^Coffee/));
   await expect(app.getText('−€51.80')).toBeVisible();
+  await expect(app.getButton(/^Coffee/)).toBeHidden();
+});
+
+test('Undo restores a swiped entry', async ({ app }) => {
+  await openTransactions(app, LONG_SNACKBAR_TIMEOUT);
+  await swipeRow(app.getButton(/^Coffee/));
+  await expect(app.getButton(/^Coffee/)).toBeHidden();
   await app.pressButton('Undo');
   await expect(app.getButton(/^Coffee/)).toBeInViewport({ ratio: 0.99 });
 });
@@ -66,17 +77,16 @@ test('search finds part of a note in any letter case', async ({
 }) => {
   await openTransactions(app);
   await app.pressButton('Search notes');
-  await page.keyboard.type('MARK');
+  await app.getField('Search notes').fill('MARK');
   await expect(getSummary(page)).toHaveText(/^1 entry.*−€42\.80$/);
 });
 
 test('a search without a match offers to clear the filters', async ({
   app,
-  page,
 }) => {
   await openTransactions(app);
   await app.pressButton('Search notes');
-  await page.keyboard.type('%');
+  await app.getField('Search notes').fill('%');
   await expect(app.getText('No entries match')).toBeVisible();
   await app.pressButton('Clear filters');
   await expect(app.getButton(/^Coffee/)).toBeVisible();

@@ -1,5 +1,6 @@
 import {
   openSmartEntry,
+  parseText,
   pressMicrophone,
   recordAiRequests,
   recordSpeech,
@@ -64,19 +65,28 @@ test('following the microphone to its new position does not cancel', async ({
   await expect(app.getText('3 drafts')).toBeVisible();
 });
 
-test('the recording is sent at 60 seconds while the microphone is still held', async ({
-  app,
-  page,
-}) => {
-  await pressMicrophone(app);
-  await waitForSpeech(app);
+test.describe('a hold that reaches 60 seconds', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await pressMicrophone(app);
+    await waitForSpeech(app);
+    await page.clock.setSystemTime(Date.now() + 60_000);
+  });
 
-  await page.clock.setSystemTime(Date.now() + 60_000);
-  await expect(app.getText('3 drafts')).toBeVisible();
-  await page.mouse.up();
+  test('sends the recording before the release', async ({ app }) => {
+    await expect(app.getText('3 drafts')).toBeVisible();
+  });
 
-  await recordSpeech(app);
-  await expect(app.getText('6 drafts')).toBeVisible();
+  test('leaves the microphone ready for another recording', async ({
+    app,
+    page,
+  }) => {
+    await app.getText('3 drafts').waitFor();
+    await page.mouse.up();
+
+    await recordSpeech(app);
+
+    await expect(app.getText('6 drafts')).toBeVisible();
+  });
 });
 
 test('closing the sheet during a recording sends nothing', async ({
@@ -88,11 +98,11 @@ test('closing the sheet during a recording sends nothing', async ({
   await waitForSpeech(app);
 
   await app.pressBack();
+  await page
+    .getByRole('dialog', { includeHidden: true })
+    .waitFor({ state: 'detached' });
   await page.mouse.up();
 
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(
-    0,
-  );
   await expectFileCount(page, 0);
   expect(requests).toEqual([]);
 });
@@ -107,21 +117,30 @@ test('a screen-reader user taps to start and to stop', async ({ app }) => {
   await expect(app.getText('3 drafts')).toBeVisible();
 });
 
-test('a denied microphone links to the system settings and leaves the text box usable', async ({
-  app,
-  page,
-}) => {
-  await app.setSwitches({ microphone: 'denied' });
-  await app.pressButton('Record by voice');
+test.describe('a denied microphone', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.setSwitches({ microphone: 'denied' });
+    await app.pressButton('Record by voice');
+    await app.getText(/isn’t allowed to use the microphone/).waitFor();
+  });
 
-  await app.pressButton('Open Settings');
+  test('links to the system settings', async ({ app, page }) => {
+    await app.pressButton('Open Settings');
 
-  expect(
-    await page.evaluate(() =>
-      window.preview.device.permissions.getSettingsOpenCount(),
-    ),
-  ).toBe(1);
-  await expect(app.getField(TEXT_BOX)).toBeEditable();
+    await expect
+      .poll(() =>
+        page.evaluate(() =>
+          window.preview.device.permissions.getSettingsOpenCount(),
+        ),
+      )
+      .toBe(1);
+  });
+
+  test('leaves the text box usable', async ({ app }) => {
+    await parseText(app, 'Coffee 3.50');
+
+    await expect(app.getText('1 draft')).toBeVisible();
+  });
 });
 
 test('text that a transcript takes over 500 characters stays whole and unparsed', async ({

@@ -5,7 +5,7 @@ import axios, {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import type { Switches } from './switches';
-import { waitFor } from './waitFor';
+import { waitFor, waitUntil } from './waitFor';
 
 const DELAY_MS = 3000;
 
@@ -22,6 +22,7 @@ function createErrorResponse(
 export function createFaultAdapter(switches: Switches): AxiosAdapter {
   const sendRequest = axios.getAdapter('xhr');
   return async config => {
+    await waitUntil(() => switches.api !== 'paused');
     if (switches.network === 'offline') {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
@@ -31,11 +32,7 @@ export function createFaultAdapter(switches: Switches): AxiosAdapter {
       case '500':
         return createErrorResponse(config, 500, 'internal_error');
       case 'timeout':
-        throw new AxiosError(
-          'Simulated timeout',
-          AxiosError.ETIMEDOUT,
-          config,
-        );
+        throw new AxiosError('Simulated timeout', AxiosError.ETIMEDOUT, config);
       case 'delay':
         await waitFor(DELAY_MS);
     }

@@ -4,7 +4,7 @@ import type { DatabaseService, SqlValue } from '../../src/services/database';
 import { createSqlJsDatabaseService } from '../services/sqlJsDatabase';
 import type { BrowserStorage } from './browserStorage';
 import type { Switches } from './switches';
-import { waitFor } from './waitFor';
+import { waitFor, waitUntil } from './waitFor';
 
 const SLOW_READ_DELAY_MS = 3000;
 
@@ -16,10 +16,8 @@ export async function loadSqlJsDatabase(
 }
 
 /** Faults apply to the user's records, so that the app still starts. */
-async function injectFault(
-  sql: string,
-  fault: Switches['database'],
-): Promise<void> {
+async function injectFault(sql: string, switches: Switches): Promise<void> {
+  const fault = switches.database;
   if (fault === 'normal') {
     return;
   }
@@ -27,6 +25,9 @@ async function injectFault(
     /^\s*(SELECT|WITH)\b[^]*\b(snapshots|transactions|summaries)\b/.test(sql);
   if (fault === 'slowReads' && readsRecords) {
     await waitFor(SLOW_READ_DELAY_MS);
+  }
+  if (fault === 'pausedReads' && readsRecords) {
+    await waitUntil(() => switches.database !== 'pausedReads');
   }
   if (
     (fault === 'failingReads' && readsRecords) ||
@@ -50,7 +51,7 @@ export function createBrowserDatabaseService(
           sql: string,
           parameters?: SqlValue[],
         ): Promise<Row[]> {
-          await injectFault(sql, switches.database);
+          await injectFault(sql, switches);
           const rows = await connection.execute<Row>(sql, parameters);
           if (sql === 'COMMIT') {
             await storage.writeDatabaseFile(database.export());

@@ -1,7 +1,7 @@
 /** The stand-ins' behaviours. Each is a URL parameter and a panel control; the first value is the default. */
 export const SWITCH_OPTIONS = {
   network: ['online', 'offline'],
-  api: ['normal', 'delay', 'timeout', '500', '426'],
+  api: ['normal', 'delay', 'paused', 'timeout', '500', '426'],
   billing: ['success', 'cancelled', 'pending', 'unavailable'],
   biometrics: [
     'success',
@@ -11,7 +11,13 @@ export const SWITCH_OPTIONS = {
     'noScreenLock',
   ],
   microphone: ['granted', 'denied', 'silent'],
-  database: ['normal', 'slowReads', 'failingReads', 'failingWrites'],
+  database: [
+    'normal',
+    'slowReads',
+    'pausedReads',
+    'failingReads',
+    'failingWrites',
+  ],
   screenReader: ['off', 'on'],
 } as const;
 

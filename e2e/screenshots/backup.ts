@@ -25,7 +25,7 @@ test('restore over existing records', async ({ app, t, captureScreen }) => {
   await app.pressButton(t('backup.preview.replace'));
   await app.getButton(t('common.retry')).waitFor();
   await captureScreen('restore-failure');
-  await app.setSwitches({ database: 'slowReads' });
+  await app.setSwitches({ database: 'pausedReads' });
   await app.pressButton(t('common.retry'));
   await captureScreen('restore-progress');
 });
@@ -67,7 +67,7 @@ test('backup with large text', async ({ app, t, captureScreen }) => {
 });
 
 for (const [name, database] of [
-  ['backup-loading', 'slowReads'],
+  ['backup-loading', 'pausedReads'],
   ['backup-load-failure', 'failingReads'],
 ]) {
   test(name, async ({ app, t, captureScreen }) => {

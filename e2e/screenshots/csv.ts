@@ -19,21 +19,29 @@ const SPREADSHEET = [
 test('CSV export', async ({ app, t, captureScreen }) => {
   await app.launch({ scenario: 'demo' });
   await app.pressButton(t('settings.title'));
-  await app.setSwitches({ database: 'slowReads' });
+  await app.setSwitches({ database: 'pausedReads' });
   await app.pressButton(t('csvExport.title'));
   await captureScreen('csv-export-loading');
+  await app.setSwitches({ database: 'normal' });
   await app.getText(t('csvExport.description')).waitFor();
   await captureScreen('csv-export');
-  await app.pressButton(new RegExp(`^${t('common.tabs.Snapshots')}`));
-  await captureScreen('csv-export-progress');
   await app.setSwitches({ database: 'failingReads' });
+  await app.pressButton(new RegExp(`^${t('common.tabs.Snapshots')}`));
   await app.getText(t('csvExport.failure')).waitFor();
   await captureScreen('csv-export-failure');
+  await app.setSwitches({ database: 'pausedReads' });
+  await app.pressButton(t('common.retry'));
+  await captureScreen('csv-export-progress');
 });
 
 test('CSV export without records', async ({ app, t, captureScreen }) => {
   await app.launch({ scenario: 'empty' });
+  await app.setSwitches({ database: 'failingReads' });
   await openCsvExport(app, t);
+  await captureScreen('csv-export-load-failure');
+  await app.setSwitches({ database: 'normal' });
+  await app.pressButton(t('common.retry'));
+  await app.getText(t('csvExport.empty.title')).waitFor();
   await captureScreen('csv-export-empty');
 });
 

@@ -13,12 +13,12 @@ test('insights', async ({ app, t, captureScreen }) => {
   await captureScreen('insights-no-summary');
   await app.pressButton(t('insights.generate'));
   await captureScreen('insights-failure');
-  await app.setSwitches({ network: 'online', api: 'delay' });
+  await app.setSwitches({ network: 'online', api: 'paused' });
   await app.pressButton(t('common.retry'));
   await captureScreen('insights-writing');
+  await app.setSwitches({ api: 'normal' });
   await app.getButton(t('insights.regenerate')).waitFor();
   await captureScreen('insights');
-  await app.setSwitches({ api: 'normal' });
   await openSmartEntry(app, t);
   await parseText(app, 'Dinner 128', t);
   await app.pressButton(t('smartEntry.save.action'));
@@ -31,7 +31,7 @@ test('insights with hidden amounts', async ({ app, t, captureScreen }) => {
   await openInsights(app, t);
   await app.pressButton(t('analytics.period.previous'));
   await captureScreen('insights-hidden');
-  await app.setSwitches({ database: 'slowReads' });
+  await app.setSwitches({ database: 'pausedReads' });
   await app.pressButton(t('analytics.period.previous'));
   await captureScreen('insights-loading');
 });
@@ -45,9 +45,22 @@ test('insights for a free user', async ({ app, t, captureScreen }) => {
 test('insights without transactions', async ({ app, t, captureScreen }) => {
   await app.launch({ scenario: 'subscriber' });
   await openInsights(app, t);
+  await captureScreen('insights-zero-totals');
+  await app.pressButton(t('insights.generate'));
   await captureScreen('insights-empty');
   await expireGracePeriod(app);
   await captureScreen('insights-unverified');
+});
+
+test('insights without a rate', async ({ app, t, captureScreen }) => {
+  await app.launch({
+    scenario: 'incompleteTotals',
+    network: 'offline',
+    premium: true,
+  });
+  await openInsights(app, t);
+  await app.pressButton(t('insights.generate'));
+  await captureScreen('insights-excluded');
 });
 
 test('insights that fail to load', async ({ app, t, captureScreen }) => {

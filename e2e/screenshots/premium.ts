@@ -31,6 +31,17 @@ test('paywall while prices load', async ({ app, page, t, captureScreen }) => {
   await captureScreen('paywall-loading');
 });
 
+test('paywall during a purchase', async ({ app, page, t, captureScreen }) => {
+  await app.launch({ scenario: 'empty' });
+  await page.evaluate(() => {
+    window.preview.device.billing.purchase = () => new Promise(() => {});
+  });
+  await openInsights(app, t);
+  await app.pressButton(t('premium.unlock'));
+  await app.pressButton(/39.99/);
+  await captureScreen('paywall-purchasing');
+});
+
 test('paywall with large text', async ({ app, t, captureScreen }) => {
   await app.launch({ scenario: 'empty', fontScale: 1.3 });
   await openInsights(app, t);

@@ -17,6 +17,10 @@ test('smart entry', async ({ app, t, captureScreen }) => {
   await app.pressButton(t('premium.consent.accept'));
   await app.getButton(t('smartEntry.save.action')).waitFor();
   await captureScreen('smart-entry-drafts');
+  await app.setSwitches({ database: 'failingWrites' });
+  await app.pressButton(t('smartEntry.save.action'));
+  await captureScreen('smart-entry-save-failure');
+  await app.setSwitches({ database: 'normal' });
   await app.pressButton(/^Gym.*49/);
   await captureScreen('smart-entry-edit-draft');
   await app.pressBack();
@@ -49,7 +53,7 @@ test('voice entry', async ({ app, page, t, captureScreen }) => {
   await app.setSwitches({ microphone: 'silent' });
   await recordSpeech(app, t);
   await captureScreen('voice-silent');
-  await app.setSwitches({ microphone: 'granted', api: 'delay' });
+  await app.setSwitches({ microphone: 'granted', api: 'paused' });
   await pressMicrophone(app, t);
   await waitForSpeech(app);
   await captureScreen('voice-recording');

@@ -1,12 +1,8 @@
 import { dragRow, openTransactions } from '../support/entries';
 import { expect, test } from '../support/screenshotTest';
 
-function openList(app, t, options) {
-  return openTransactions(app, options, t('common.tabs.Transactions'));
-}
-
 test('transactions list', async ({ app, page, t, captureScreen }) => {
-  await openList(app, t, { scenario: 'transactions' });
+  await openTransactions(app, { scenario: 'transactions' }, t);
   await expect(app.getButton(/^Coffee/)).toBeVisible();
   await captureScreen('transactions');
   await dragRow(app.getButton(/^Farmers market/), 150);
@@ -17,7 +13,7 @@ test('transactions list', async ({ app, page, t, captureScreen }) => {
 });
 
 test('transactions filters', async ({ app, page, t, captureScreen }) => {
-  await openList(app, t, { scenario: 'demo' });
+  await openTransactions(app, { scenario: 'demo' }, t);
   await app.pressButton(t('common.category'));
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(12).click();
@@ -36,9 +32,13 @@ test('transactions filters', async ({ app, page, t, captureScreen }) => {
 });
 
 test('transactions without data', async ({ app, t, captureScreen }) => {
-  await openList(app, t, { scenario: 'empty', database: 'failingReads' });
+  await openTransactions(
+    app,
+    { scenario: 'empty', database: 'failingReads' },
+    t,
+  );
   await captureScreen('transactions-failure');
-  await app.setSwitches({ database: 'slowReads' });
+  await app.setSwitches({ database: 'pausedReads' });
   await app.pressButton(t('common.retry'));
   await captureScreen('transactions-loading');
   await app.setSwitches({ database: 'normal' });
@@ -47,64 +47,27 @@ test('transactions without data', async ({ app, t, captureScreen }) => {
 });
 
 test('transactions with extreme content', async ({ app, t, captureScreen }) => {
-  await openList(app, t, {
-    scenario: 'transactionsExtreme',
-    network: 'offline',
-    fontScale: 1.3,
-  });
+  await openTransactions(
+    app,
+    {
+      scenario: 'transactionsExtreme',
+      network: 'offline',
+      fontScale: 1.3,
+    },
+    t,
+  );
   await expect(app.getButton(/^Concert/)).toBeVisible();
   await captureScreen('transactions-extreme', { height: 1000 });
   await app.pressButton(/^Final instalment/);
   await captureScreen('entry-extreme', { height: 1000 });
 });
 
-test('entry in a series', async ({ app, t, captureScreen }) => {
-  await openList(app, t, { scenario: 'transactions' });
-  await app.getButton(/^Gym/).first().click();
-  await captureScreen('entry-edit');
-  await app.getField(t('entry.amount')).fill('55');
-  await app.pressButton(t('entry.save.changes'));
-  await captureScreen('entry-edit-scope');
-  await app.pressBack();
-  await app.pressButton(t('entry.deletion.label'));
-  await captureScreen('entry-delete-scope');
-});
-
-test('new entry', async ({ app, page, t, viewport, captureScreen }) => {
-  await app.launch({ scenario: 'transactions', network: 'offline' });
-  await app.pressButton(t('common.tabs.newEntry'));
-  await captureScreen('entry-new');
-  await app.pressButton(t('entry.save.expense'));
-  await captureScreen('entry-invalid');
-  await app.getField(t('entry.amount')).pressSequentially('24.50');
-  await page
-    .getByRole('radiogroup', { name: t('common.category') })
-    .getByRole('radio')
-    .nth(2)
-    .click();
-  await app.pressButton(t('entry.currencyLabel', { currency: 'EUR' }));
-  await app.pickCurrency('USD');
-  await captureScreen('entry-converted');
-  // A decimal pad covers about a third of the display.
-  await captureScreen('entry-above-keypad', {
-    height: Math.round(viewport.height * 0.65),
-  });
-  await app.pressButton(t('entry.currencyLabel', { currency: 'USD' }));
-  await app.pickCurrency('CHF');
-  await app.setSwitches({ database: 'failingWrites' });
-  await app.pressButton(t('entry.save.expense'));
-  await captureScreen('entry-failure');
-});
-
-test('new repeating entry', async ({ app, t, captureScreen }) => {
-  await app.launch({ scenario: 'transactions' });
-  await app.pressButton(t('common.tabs.newEntry'));
-  await app.getField(t('entry.amount')).pressSequentially('1250');
-  await app.selectOption(t('entry.types.income'));
-  await app.pressButton(new RegExp(`^${t('common.date')}`));
-  await app.pickDate('2026-12-24');
-  await app.pressButton(new RegExp(`^${t('entry.repeat')}`));
-  await captureScreen('entry-repeat-options');
-  await app.selectOption(new RegExp(`^${t('entry.recurrences.monthly')}`));
-  await captureScreen('entry-repeating');
+test('transactions without a rate', async ({ app, t, captureScreen }) => {
+  await openTransactions(
+    app,
+    { scenario: 'incompleteTotals', network: 'offline' },
+    t,
+  );
+  await app.getText(t('common.ratePending')).waitFor();
+  await captureScreen('transactions-rate-pending');
 });

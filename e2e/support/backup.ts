@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { createI18n } from '../../src/i18n/createI18n';
 import type { AppDriver } from './AppDriver';
-
-const translateToEnglish = createI18n('en', '1,234.56').t;
+import { translateToEnglish } from './translations';
 
 export async function openBackupScreen(app: AppDriver, t = translateToEnglish) {
   await app.pressButton(t('settings.title'));

@@ -1,16 +1,14 @@
 import { TRANSACTION_HEADER } from '../../dev/testing/csvFiles';
-import { createI18n } from '../../src/i18n/createI18n';
 import type { AppDriver } from './AppDriver';
+import { translateToEnglish } from './translations';
 
-const english = createI18n('en', '1,234.56').t;
-
-export async function openCsvExport(app: AppDriver, t = english) {
+export async function openCsvExport(app: AppDriver, t = translateToEnglish) {
   await app.pressButton(t('settings.title'));
   await app.pressButton(t('csvExport.title'));
   await app.waitForAnimations();
 }
 
-export async function openCsvImport(app: AppDriver, t = english) {
+export async function openCsvImport(app: AppDriver, t = translateToEnglish) {
   await app.pressButton(t('settings.title'));
   await app.pressButton(t('csvImport.introduction.title'));
 }
@@ -19,7 +17,7 @@ export async function openCsvImport(app: AppDriver, t = english) {
 export async function chooseCsvFile(
   app: AppDriver,
   content: string[] | Buffer,
-  { name = 'records.csv', t = english } = {},
+  { name = 'records.csv', t = translateToEnglish } = {},
 ) {
   const chooser = app.page.waitForEvent('filechooser');
   await app

@@ -1,7 +1,11 @@
 import type { Locator } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
+import { translateToEnglish } from './translations';
 
-/** Opens the entry sheet, types `keys` into the focused amount, and chooses `category`. */
+/** Launch options under which Undo stays on offer for as long as an assertion may wait. */
+export const LONG_SNACKBAR_TIMEOUT = { screenReader: 'on' } as const;
+
+/** Opens the entry sheet, types `keys` into the amount, and chooses `category`. */
 export async function startEntry(
   app: AppDriver,
   keys: string,
@@ -9,7 +13,7 @@ export async function startEntry(
 ) {
   await app.pressButton('New entry');
   await app.waitForAnimations();
-  await app.page.keyboard.type(keys);
+  await app.getField('Amount').pressSequentially(keys);
   await app.selectOption(category);
 }
 
@@ -44,8 +48,8 @@ export function readRows(rows: Locator) {
 export async function openTransactions(
   app: AppDriver,
   options: Parameters<AppDriver['launch']>[0] = {},
-  tabName = 'Transactions',
+  t = translateToEnglish,
 ) {
   await app.launch({ scenario: 'transactions', ...options });
-  await app.selectTab(tabName);
+  await app.selectTab(t('common.tabs.Transactions'));
 }

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
-import { createI18n } from '../../src/i18n/createI18n';
 import type { AppDriver } from './AppDriver';
+import { translateToEnglish } from './translations';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
-
-const english = createI18n('en', '1,234.56').t;
 
 /** Returns a list to which each request to an `/ai` endpoint is added. */
 export function recordAiRequests(page: Page) {
@@ -17,26 +15,30 @@ export function recordAiRequests(page: Page) {
   return requests;
 }
 
-export async function openSmartEntry(app: AppDriver, t = english) {
+export async function openSmartEntry(app: AppDriver, t = translateToEnglish) {
   await app.pressButton(t('common.tabs.newEntry'));
   await app.waitForAnimations();
   await app.selectTab(t('smartEntry.modes.smart'));
   await app.waitForAnimations();
 }
 
-export async function openInsights(app: AppDriver, t = english) {
+export async function openInsights(app: AppDriver, t = translateToEnglish) {
   await app.selectTab(t('common.tabs.Analytics'));
   await app.selectTab(t('analytics.insights'));
 }
 
-export async function parseText(app: AppDriver, text: string, t = english) {
+export async function parseText(
+  app: AppDriver,
+  text: string,
+  t = translateToEnglish,
+) {
   await app.getField(t('smartEntry.text.label')).fill(text);
   await app.waitForAnimations();
   await app.pressButton(t('smartEntry.parse'));
 }
 
 /** Presses the microphone without releasing it. */
-export async function pressMicrophone(app: AppDriver, t = english) {
+export async function pressMicrophone(app: AppDriver, t = translateToEnglish) {
   await app.waitForAnimations();
   await app.getButton(t('smartEntry.voice.record')).hover();
   await app.page.mouse.down();
@@ -47,7 +49,7 @@ export function waitForSpeech(app: AppDriver) {
   return app.page.getByRole('timer').filter({ hasNotText: '0:00 /' }).waitFor();
 }
 
-export async function recordSpeech(app: AppDriver, t = english) {
+export async function recordSpeech(app: AppDriver, t = translateToEnglish) {
   await pressMicrophone(app, t);
   await waitForSpeech(app);
   await app.page.mouse.up();
