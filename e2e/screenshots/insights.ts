@@ -59,7 +59,12 @@ test('insights without a rate', async ({ app, t, captureScreen }) => {
     premium: true,
   });
   await openInsights(app, t);
+  await app.pressButton(
+    t('analytics.period.typeLabel', { type: t('common.periodTypes.month') }),
+  );
+  await app.selectOption(new RegExp(`^${t('common.periodTypes.day')}`));
   await app.pressButton(t('insights.generate'));
+  await app.getText(t('insights.excluded.title')).waitFor();
   await captureScreen('insights-excluded');
 });
 

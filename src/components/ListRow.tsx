@@ -25,6 +25,11 @@ export interface ListRowProps extends Omit<
 /** A long word at the default text size. Enlarged text keeps room for one, so that it does not break in the middle. */
 const WORD_WIDTH = 80;
 
+/** A single word stays on one line, because wrapping would break it at an arbitrary letter. */
+function getMaxLineCount(text: string): number {
+  return /[\s-]/.test(text) ? 2 : 1;
+}
+
 export function ListRow({
   title,
   subtitle,
@@ -43,7 +48,7 @@ export function ListRow({
       <View style={styles.columns}>
         <View style={[styles.text, { minWidth }]}>
           {typeof title === 'string' ? (
-            <AppText weight="medium" numberOfLines={2}>
+            <AppText weight="medium" numberOfLines={getMaxLineCount(title)}>
               {title}
             </AppText>
           ) : (
@@ -54,7 +59,7 @@ export function ListRow({
               <AppText
                 variant="caption"
                 color="textSecondary"
-                numberOfLines={2}
+                numberOfLines={getMaxLineCount(subtitle)}
                 style={styles.subtitle}
               >
                 {subtitle}
