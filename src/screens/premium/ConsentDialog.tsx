@@ -9,6 +9,7 @@ import {
   MAX_SUMMARY_NOTE_LENGTH,
   TOP_TRANSACTION_COUNT,
 } from '../../domain/summary';
+import { useCompactDisplay } from '../../hooks/useCompactDisplay';
 import { spacing } from '../../styles/tokens';
 import { AI_FEATURES } from './aiFeatures';
 
@@ -18,6 +19,7 @@ export interface ConsentDialogProps {
 
 export function ConsentDialog({ onDecide }: ConsentDialogProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useCompactDisplay();
   return (
     <Dialog
       title={t('premium.consent.title')}
@@ -38,7 +40,7 @@ export function ConsentDialog({ onDecide }: ConsentDialogProps): ReactElement {
     >
       {AI_FEATURES.map(({ key, icon, color }) => (
         <View key={key} style={styles.row}>
-          <IconBadge icon={icon} color={color} size={36} />
+          {!isNarrow && <IconBadge icon={icon} color={color} size={36} />}
           <View style={styles.text}>
             <AppText weight="semiBold">
               {t(`premium.consent.${key}.title`)}

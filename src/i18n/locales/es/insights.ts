@@ -32,7 +32,7 @@ export const insights: typeof english = {
     message: 'Ningún movimiento de este periodo se pudo convertir a tu moneda.',
   },
   offer: {
-    title: 'Tu dinero, en palabras claras',
+    title: 'Tu dinero, en claro',
     message:
       'La IA resume cualquier periodo, de un día a un año: tus principales categorías, lo inusual, la comparación y cuánto ahorraste.',
   },

@@ -68,9 +68,9 @@ export const premium: typeof english = {
     failure: 'Sigue sin haber conexión con la tienda. Comprueba tu red.',
   },
   consent: {
-    title: '¿Permitir el procesamiento con IA?',
+    title: '¿Permitir el uso de IA?',
     message:
-      'Al usar una de estas funciones, los datos indicados van a nuestro proveedor de IA. El servidor de Dotworth los transmite y no los guarda.',
+      'Solo cuando lo pides, estos datos van a nuestro proveedor de IA. El servidor de Dotworth los transmite sin guardarlos.',
     text: {
       title: 'Entrada inteligente',
       message:

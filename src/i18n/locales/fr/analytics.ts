@@ -2,7 +2,7 @@ import type { analytics as english } from '../en/analytics';
 
 export const analytics: typeof english = {
   charts: 'Graphiques',
-  insights: 'Synthèses',
+  insights: 'Résumés',
   period: {
     previous: 'Période précédente',
     next: 'Période suivante',

@@ -33,7 +33,7 @@ export const insights: typeof english = {
       'Aucune opération de cette période n’a pu être convertie dans votre devise.',
   },
   offer: {
-    title: 'Votre argent, en mots simples',
+    title: 'Votre argent, en clair',
     message:
       'L’IA résume toute période, d’un jour à un an : vos principales catégories, l’inhabituel, la comparaison et ce que vous avez épargné.',
   },

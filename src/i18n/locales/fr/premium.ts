@@ -68,9 +68,9 @@ export const premium: typeof english = {
     failure: 'La boutique reste injoignable. Vérifiez votre connexion.',
   },
   consent: {
-    title: 'Autoriser le traitement par IA ?',
+    title: 'Autoriser l’IA ?',
     message:
-      'Quand vous utilisez l’une de ces fonctions, les données indiquées vont à notre fournisseur d’IA. Le serveur de Dotworth les transmet sans rien garder.',
+      'À votre demande, ces données vont à notre fournisseur d’IA. Le serveur de Dotworth les transmet sans rien garder.',
     text: {
       title: 'Saisie intelligente',
       message:
