@@ -102,7 +102,9 @@ export function LineChartCard({
 export function LineChartSkeleton(): ReactElement {
   return (
     <Card style={styles.card}>
-      <Skeleton width={90} height={22} />
+      <View style={styles.titleRow}>
+        <Skeleton width={90} height={22} />
+      </View>
       <Skeleton
         height={PLOT_HEIGHT + DATE_AXIS_HEIGHT}
         radius={radii.control}
@@ -120,6 +122,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    // The highest axis label can extend above the plot.
+    marginBottom: spacing.xxs,
   },
   plot: { height: PLOT_HEIGHT + DATE_AXIS_HEIGHT },
   controls: { flexDirection: 'row', gap: spacing.xs },

@@ -93,11 +93,13 @@ function CurrencySheet({
         contentContainerStyle={[styles.list, { paddingBottom }]}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title={t('common.currencyPicker.noMatchTitle')}
-            message={t('common.currencyPicker.noMatchMessage')}
-          />
+          <View style={styles.noMatch}>
+            <EmptyState
+              icon={SearchX}
+              title={t('common.currencyPicker.noMatchTitle')}
+              message={t('common.currencyPicker.noMatchMessage')}
+            />
+          </View>
         }
         renderSectionHeader={({ section }) => (
           <AppText
@@ -140,6 +142,7 @@ export function useCurrencyPicker(): (
 const useStyles = createThemedStyles(({ colors }) => ({
   search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xxs },
   list: { paddingHorizontal: spacing.gutter },
+  noMatch: { paddingTop: spacing.md },
   sectionTitle: { paddingTop: spacing.sm },
   symbol: {
     width: 40,
