@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { BalanceKind } from '../../domain/snapshot';
 import { useCategories } from '../../hooks/useCategories';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { createThemedStyles } from '../../styles/useTheme';
 
@@ -17,6 +18,9 @@ export interface StarterCategoriesProps {
   onSelect(categoryId: string): void;
 }
 
+/** Below this `useScaledWidth`, two buttons fit in a row only without the icon. */
+const MIN_WIDTH_WITH_PLUS_ICON = 384;
+
 /** One button per category, each of which adds a line. */
 export function StarterCategories({
   kind,
@@ -25,6 +29,7 @@ export function StarterCategories({
 }: StarterCategoriesProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const hasPlusIcon = useScaledWidth() >= MIN_WIDTH_WITH_PLUS_ICON;
   const categories = useCategories().categories.filter(
     category => category.kind === kind && !category.archived,
   );
@@ -49,7 +54,9 @@ export function StarterCategories({
             <AppText weight="medium" numberOfLines={1} style={styles.name}>
               {category.displayName}
             </AppText>
-            <Icon icon={Plus} size={16} color="textSecondary" />
+            {hasPlusIcon && (
+              <Icon icon={Plus} size={16} color="textSecondary" />
+            )}
           </Touchable>
         ))}
       </View>
@@ -60,6 +67,8 @@ export function StarterCategories({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   button: {
+    flexGrow: 1,
+    minWidth: '48.5%',
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -71,5 +80,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 }));
