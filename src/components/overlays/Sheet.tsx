@@ -144,8 +144,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  // With `flex: 1`, Yoga keeps the height of the first, unconstrained layout as a minimum.
-  content: { flexGrow: 1, flexShrink: 1 },
+  // Without `flexShrink`, Yoga keeps the height of the first, unconstrained layout as a minimum.
+  content: { flex: 1, flexShrink: 1 },
   header: {
     gap: spacing.sm,
     paddingVertical: spacing.xs,
