@@ -118,6 +118,17 @@ test('a double tap on Save makes one entry', async ({ app }) => {
   await expect(app.getButton('Groceries −€12.00')).toHaveCount(1);
 });
 
+test('Save stays in view when the window becomes shorter than the sheet', async ({
+  app,
+  page,
+}) => {
+  await openTransactions(app, { scenario: 'empty' });
+  await startEntry(app, '12');
+  await page.setViewportSize({ width: 390, height: 550 });
+  await app.waitForAnimations();
+  await expect(app.getButton('Save expense')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('Back asks before discarding what was typed', async ({ app }) => {
   await openTransactions(app, { scenario: 'empty' });
   await startEntry(app, '12');

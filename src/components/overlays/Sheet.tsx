@@ -44,6 +44,9 @@ export const SheetContext = createContext<
   ((bodyHeight: number) => void) | null
 >(null);
 
+/** After its container is resized, the bottom sheet ignores a move to position 0, which leaves the footer off screen. */
+const MIN_TOP_POSITION = 1;
+
 const ANIMATION = {
   duration: durationsMs.medium,
   easing: Easing.out(Easing.cubic),
@@ -67,7 +70,7 @@ export function Sheet({
   const sheetRef = useRef<BottomSheet>(null);
 
   const topInset = useSafeAreaInsets().top + spacing.xs;
-  const maxHeight = useSafeAreaFrame().height - topInset;
+  const maxHeight = useSafeAreaFrame().height - topInset - MIN_TOP_POSITION;
   const { height, contentRef, onHeaderLayout, setBodyHeight } =
     useSheetHeight();
   const snapPoint = isFullHeight ? maxHeight : Math.min(maxHeight, height);
