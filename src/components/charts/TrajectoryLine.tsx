@@ -9,8 +9,19 @@ export interface TrajectoryLineProps {
   layout: PlotLayout;
 }
 
-/** Smaller dots are too close for a dash to fit between them, and the two patterns would interfere. */
-const MIN_DASHED_DOT_RADIUS = 1.5;
+const DASH_LENGTH = 4;
+const DASH_GAP = 5;
+
+/** Where no dash fits between any two dots, the two patterns would only interfere. */
+function canShowDashes({ points }: PlotLayout): boolean {
+  const dots = points.filter(point => point.pointType === 'snapshot');
+  const boundaries = [points[0], ...dots, points[points.length - 1]];
+  return boundaries
+    .slice(1)
+    .some(
+      (point, index) => point.x - boundaries[index].x > DASH_LENGTH + DASH_GAP,
+    );
+}
 
 /** A dashed line through evenly spaced points, and the area below it. */
 export function TrajectoryLine({ layout }: TrajectoryLineProps): ReactElement {
@@ -41,7 +52,7 @@ export function TrajectoryLine({ layout }: TrajectoryLineProps): ReactElement {
       color={colors.chartLine}
       thickness={2}
       strokeDashArray={
-        layout.dotRadius < MIN_DASHED_DOT_RADIUS ? undefined : [4, 5]
+        canShowDashes(layout) ? [DASH_LENGTH, DASH_GAP] : undefined
       }
       strokeLinecap="round"
       areaChart
