@@ -98,5 +98,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
+    paddingHorizontal: 3,
   },
 }));
