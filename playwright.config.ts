@@ -54,7 +54,16 @@ export default defineConfig({
       args: ['--disable-background-networking', '--disable-gpu'],
     },
   },
-  projects: [{ name: 'e2e', testMatch: '*.spec.ts' }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'bench',
+      testDir: 'bench/screens',
+      testMatch: 'main.ts',
+      timeout: 900_000,
+    },
+    ...screenshotProjects,
+  ],
   webServer: [
     {
       command: 'tsx dev/modelProvider/main.ts',

@@ -23,6 +23,7 @@ const SWITCH_LABELS: Record<SwitchName, string> = {
   microphone: 'Microphone',
   database: 'Database',
   screenReader: 'Screen reader',
+  persistence: 'Persistence',
 };
 
 function Select({

@@ -37,7 +37,7 @@ async function injectFault(sql: string, switches: Switches): Promise<void> {
   }
 }
 
-/** As on a phone, a commit completes only when the file is stored. */
+/** As on a phone, a commit completes only when it is stored. Unlike on a phone, that copies the whole file. */
 export function createBrowserDatabaseService(
   database: Database,
   storage: BrowserStorage,
@@ -53,7 +53,7 @@ export function createBrowserDatabaseService(
         ): Promise<Row[]> {
           await injectFault(sql, switches);
           const rows = await connection.execute<Row>(sql, parameters);
-          if (sql === 'COMMIT') {
+          if (sql === 'COMMIT' && switches.persistence === 'on') {
             await storage.writeDatabaseFile(database.export());
           }
           return rows;

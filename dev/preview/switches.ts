@@ -19,6 +19,7 @@ export const SWITCH_OPTIONS = {
     'failingWrites',
   ],
   screenReader: ['off', 'on'],
+  persistence: ['on', 'off'],
 } as const;
 
 export type SwitchName = keyof typeof SWITCH_OPTIONS;
