@@ -1,20 +1,4 @@
-import { AppRegistry } from 'react-native';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-} from 'react-native-safe-area-context';
-import { name as appName } from '../../app.json';
-import { App } from '../../src/App';
+import { registerApp } from '../../src/registerApp';
 import { createPhoneDevServices } from './phoneDevServices';
 
-const services = createPhoneDevServices();
-
-function Root() {
-  return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App services={services} />
-    </SafeAreaProvider>
-  );
-}
-
-AppRegistry.registerComponent(appName, () => Root);
+registerApp(createPhoneDevServices());
