@@ -49,10 +49,8 @@ function executeStatement<Row>(
   }
 }
 
-/** `onCommit` runs after each commit, outside any transaction, so it may call `database.export()`. */
 export function createSqlJsDatabaseService(
   database: Database,
-  onCommit?: () => void,
 ): DatabaseService {
   const pragmas = new Map<string, string>();
   const connection: SqlConnection = {
@@ -68,11 +66,7 @@ export function createSqlJsDatabaseService(
         // `export()` reopens the database, which resets its pragmas.
         pragmas.forEach(pragma => database.run(pragma));
       }
-      const rows = executeStatement<Row>(database, sql, parameters);
-      if (sql === 'COMMIT') {
-        onCommit?.();
-      }
-      return rows;
+      return executeStatement<Row>(database, sql, parameters);
     },
   };
   return { open: async () => connection };
