@@ -78,7 +78,7 @@ export function TabBar({
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.slice(0, 2)}
-      <View style={styles.slot}>{centerButton}</View>
+      <View style={[styles.slot, styles.centerSlot]}>{centerButton}</View>
       {tabs.slice(2)}
     </View>
   );
@@ -87,7 +87,6 @@ export function TabBar({
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
-    paddingHorizontal: spacing.xxs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
@@ -98,6 +97,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
-    paddingHorizontal: 3,
+    paddingHorizontal: 2,
   },
+  centerSlot: { flex: 0.8 },
 }));
