@@ -92,3 +92,13 @@ for (const [state, database] of [
     await captureScreen(`category-detail-${state}`);
   });
 }
+
+test('category list with every category archived', async ({
+  app,
+  t,
+  captureScreen,
+}) => {
+  await app.launch({ scenario: 'archivedCategories' });
+  await openCategories(app, t);
+  await captureScreen('categories-all-archived');
+});
