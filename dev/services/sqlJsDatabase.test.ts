@@ -6,16 +6,14 @@ import {
 import { addExpense, listAllTransactions } from '../testing/ledgerBuilders';
 import { createSqlJsDatabaseService } from './sqlJsDatabase';
 
-test('a file exported on each commit keeps every launch’s records', async () => {
+test('an exported file keeps every launch’s records', async () => {
   const { Database } = await initSqlJs();
   const services = await createTestServices();
-  let bytes;
+  let file = new Database();
 
   function launchApp() {
-    const file = new Database(bytes);
-    services.database = createSqlJsDatabaseService(file, () => {
-      bytes = file.export();
-    });
+    file = new Database(file.export());
+    services.database = createSqlJsDatabaseService(file);
     return createTestContext(services);
   }
 
