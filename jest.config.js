@@ -22,7 +22,8 @@ const commonOptions = {
 };
 
 module.exports = {
-  testTimeout: 30_000,
+  // With a cold cache, a file's first render also transforms much of React Native.
+  testTimeout: 120_000,
   projects: [
     {
       ...commonOptions,
