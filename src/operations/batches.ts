@@ -9,13 +9,13 @@ import {
 /** Passes each non-empty page of a keyset query to `onPage`, yielding to the event loop between pages. */
 export async function readPages<Row>(
   selectPage: (page: PageQuery<Row>) => Promise<Row[]>,
-  onPage: (rows: Row[], readCount: number) => void,
+  onPage: (rows: Row[], readCount: number) => Promise<void> | void,
 ): Promise<void> {
   let readCount = 0;
   let rows = await selectPage({ cursor: null, limit: BATCH_SIZE });
   while (rows.length > 0) {
     readCount += rows.length;
-    onPage(rows, readCount);
+    await onPage(rows, readCount);
     await yieldToEventLoop();
     rows = await selectPage({
       cursor: rows[rows.length - 1],

@@ -7,6 +7,7 @@ import {
   selectUsedCurrencies,
   type AmountGroup,
   type AmountTable,
+  type StoredAmount,
 } from '../database/conversionRepository';
 import {
   selectDisplayCurrency,
@@ -24,17 +25,14 @@ import {
 import { LedgerError } from '../domain/ledgerError';
 import type { ApiErrorCode } from '../services/api/apiError';
 import type { SqlConnection } from '../services/database';
+import { readPages } from './batches';
 import type { OperationContext } from './context';
 import {
   loadRateResolver,
   reconvertAmounts,
   type RateResolver,
 } from './conversion';
-import {
-  BATCH_SIZE,
-  yieldToEventLoop,
-  type ProgressListener,
-} from './progress';
+import type { ProgressListener } from './progress';
 import { requestRates } from './rateRequests';
 
 export interface DisplayCurrencyPreview extends Exclusions {
@@ -155,19 +153,15 @@ export async function changeDisplayCurrency(
     const totalCount = await countAmounts(connection);
     let completedCount = 0;
     for (const table of AMOUNT_TABLES) {
-      let batch = await selectAmountBatch(connection, table, '', BATCH_SIZE);
-      while (batch.length > 0) {
-        await reconvertAmounts(connection, table, batch);
-        completedCount += batch.length;
-        onProgress?.(completedCount / totalCount);
-        await yieldToEventLoop();
-        batch = await selectAmountBatch(
-          connection,
-          table,
-          batch[batch.length - 1].id,
-          BATCH_SIZE,
-        );
-      }
+      await readPages<StoredAmount>(
+        ({ cursor, limit }) =>
+          selectAmountBatch(connection, table, cursor?.id ?? '', limit),
+        async amounts => {
+          await reconvertAmounts(connection, table, amounts);
+          completedCount += amounts.length;
+          onProgress?.(completedCount / totalCount);
+        },
+      );
     }
   });
 }

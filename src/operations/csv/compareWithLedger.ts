@@ -76,8 +76,9 @@ async function loadStoredLines(
   const storedLines: ComparableEntry[] = [];
   await readPages<LineRow>(
     page => selectLineRows(connection, page),
-    rows =>
-      storedLines.push(...rows.map(row => toComparableEntry(row, matcher))),
+    rows => {
+      storedLines.push(...rows.map(row => toComparableEntry(row, matcher)));
+    },
   );
   return storedLines;
 }
